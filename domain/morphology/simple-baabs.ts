@@ -1,0 +1,29 @@
+import { withoutArticle } from './article';
+import type { BaabId } from './patterns';
+import { readSounds } from './script';
+import { consonantsOf, isWeak } from './sounds';
+
+/** The letters that the masdar patterns add to a root: مَغْفِرَة، غُفْرَان، بَقَاء، تِلْقَاء. */
+const MASDAR_LETTERS = 'متنءةوي';
+const THROAT_LETTER = /[ءهعحغخ]/;
+
+/** A simple baab's masdar has no fixed pattern, but it is still made of its root. */
+export function masdarFitsRoot(masdar: string, root: string): boolean {
+  const strong = [...root].filter((radical) => !isWeak(radical));
+  let found = 0;
+  for (const letter of consonantsOf(readSounds(withoutArticle(masdar) ?? masdar))) {
+    if (letter === strong[found]) found++;
+    else if (!MASDAR_LETTERS.includes(letter) && !root.includes(letter)) return false;
+  }
+  return found === strong.length;
+}
+
+/**
+ * A hollow or doubled maadi hides its middle vowel, so خَافَ يَخَافُ looks the same in fataha as in
+ * samia. Fataha needs a throat letter, which settles it.
+ */
+export function isSamiaFiledAsFataha(root: string, baab: BaabId): boolean {
+  const [, ayn = '', lam = ''] = root;
+  const hidesVowel = !isWeak(lam) && (isWeak(ayn) || ayn === lam);
+  return baab === 'fataha' && hidesVowel && !THROAT_LETTER.test(ayn + lam);
+}

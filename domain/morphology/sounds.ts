@@ -1,0 +1,22 @@
+/**
+ * A word as it is said, which is what the sarf rules work on. Consonants are Arabic letters, with
+ * every hamza as ء and a shadda as the letter twice. Vowels are a i u and ā ī ū; à is the ā that is
+ * written ى. A consonant with no vowel after it has sukun. A word that opens with hamzat al-wasl
+ * opens with its vowel alone.
+ */
+export type Sounds = string;
+
+export const HAMZA = 'ء';
+
+export const isVowel = (sound: string): boolean => /^[aiuāīūà]$/.test(sound);
+
+export const isWeak = (letter: string): boolean => letter === 'و' || letter === 'ي';
+
+export const consonantsOf = (word: Sounds): string[] => [...word].filter((sound) => !isVowel(sound));
+
+const SHORT: Record<string, string> = { ā: 'a', à: 'a', ī: 'i', ū: 'u' };
+const LONG: Record<string, string> = { a: 'ā', i: 'ī', u: 'ū' };
+
+export const shorten = (vowel: string): string => SHORT[vowel] ?? vowel;
+
+export const lengthen = (vowel: string): string => LONG[vowel] ?? vowel;
