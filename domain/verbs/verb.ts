@@ -1,0 +1,63 @@
+export const FORMS = ['maadi', 'mudari', 'masdar', 'amr', 'nahi'] as const;
+export type Form = (typeof FORMS)[number];
+
+export interface Baab {
+  id: string;
+  code: string;
+  arabicPattern: string;
+  order: number;
+  labelBn: string;
+  /** True for the six baabs whose maadi is the three root letters alone. */
+  mujarrad: boolean;
+  /** Ids of the baabs that learners mix up with this one, the likeliest first. */
+  confusedWith: string[];
+}
+
+export interface Verb extends Record<Form, string> {
+  id: string;
+  baabId: string;
+  meaningBn: string;
+  maadiPlain: string;
+  sourceRef: string;
+  lessons: string[];
+  /** Root letters, with every weak letter as و and every hamza as ء. For comparing verbs, not for showing. */
+  root: string;
+  /** Place in Bengali dictionary order, fixed at build time because Hermes collates slowly. */
+  meaningRank: number;
+  preposition?: string;
+  otherBaabIds?: string[];
+  otherMasdars?: string[];
+  /** Verbs that mean the same in other words. */
+  synonymIds?: string[];
+  /** Amr and nahi can be formed but are hardly used. */
+  rareCommand?: boolean;
+  /** First surah:ayah, for the verbs that are frequent in the Quran. */
+  quran?: string;
+  noteBn?: string;
+}
+
+export interface Book {
+  id: string;
+  titleBn: string;
+  titleEn: string;
+  authorBn: string;
+  authorEn: string;
+  /** In teaching order. Each is the book's id, a hyphen and the lesson's number. */
+  lessons: string[];
+}
+
+export interface VerbList {
+  dataVersion: number;
+  baabs: Baab[];
+  books: Book[];
+  verbs: Verb[];
+}
+
+export const sensesOf = (verb: Verb): string[] => verb.meaningBn.split(', ');
+
+export const withPreposition = (verb: Verb): string =>
+  verb.preposition ? `${verb.maadi} ${verb.preposition}` : verb.maadi;
+
+export const stripHarakat = (word: string): string => word.replace(/[\u064b-\u0652]/g, '');
+
+export const lessonNumber = (book: Book, lessonId: string): string => lessonId.slice(book.id.length + 1);
