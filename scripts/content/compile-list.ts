@@ -1,0 +1,56 @@
+import { lessonNumber, type Verb, type VerbList } from '@/domain/verbs/verb';
+import { readBaabs } from './baabs';
+import { readBooks, type Placement } from './books';
+import { Problems, readTable, splitList, type ContentFolder } from './table';
+import { readVerbs, type VerbEntry } from './verbs';
+
+export class ContentError extends Error {}
+
+function stopAtProblems({ problems }: ContentFolder): void {
+  if (problems.messages.length > 0) throw new ContentError(problems.messages.join('\n'));
+}
+
+function sourceOf(verb: VerbEntry, first?: Placement): string {
+  if (first) return `${first.book.titleBn} ${lessonNumber(first.book, first.lessonId)}`;
+  return verb.quran ? `Quran ${verb.quran}` : 'Extra';
+}
+
+/** Throws a ContentError that lists every problem, each with its file and row. */
+export function compileList(contentPath: string): Omit<VerbList, 'dataVersion'> {
+  const folder = { path: contentPath, problems: new Problems() };
+  const baabs = readBaabs(folder);
+  stopAtProblems(folder);
+  const entries = readVerbs(folder, baabs);
+  const { books, placements } = readBooks(folder);
+  const synonymGroups = readTable(folder, 'synonyms.csv', { required: ['verbs'], optional: ['sense'] }).map(
+    ({ verbs, where }) => ({ ids: splitList(verbs), where }),
+  );
+  // A row that was refused would otherwise be reported again wherever its id is used.
+  stopAtProblems(folder);
+
+  const knownIds = new Set(entries.map(({ id }) => id));
+  const references = [...synonymGroups, ...placements.map(({ verbId, where }) => ({ ids: [verbId], where }))];
+  for (const { ids, where } of references) {
+    for (const id of ids) if (!knownIds.has(id)) folder.problems.add(where, `no verb has the id "${id}"`);
+  }
+  stopAtProblems(folder);
+
+  const courseOrder = [...new Set([...placements.map(({ verbId }) => verbId), ...knownIds])];
+  entries.sort((a, b) => courseOrder.indexOf(a.id) - courseOrder.indexOf(b.id));
+  const bengali = new Intl.Collator('bn');
+  const byMeaning = [...entries].sort((a, b) => bengali.compare(a.meaningBn, b.meaningBn));
+
+  const verbs = entries.map((entry): Verb => {
+    const own = placements.filter(({ verbId }) => verbId === entry.id);
+    const synonyms = new Set(synonymGroups.flatMap(({ ids }) => (ids.includes(entry.id) ? ids : [])));
+    synonyms.delete(entry.id);
+    return {
+      ...entry,
+      sourceRef: sourceOf(entry, own[0]),
+      lessons: [...new Set(own.map(({ lessonId }) => lessonId))],
+      meaningRank: byMeaning.indexOf(entry),
+      synonymIds: synonyms.size > 0 ? [...synonyms] : undefined,
+    };
+  });
+  return { baabs, books, verbs };
+}

@@ -1,0 +1,22 @@
+import { readFileSync, writeFileSync } from 'node:fs';
+import type { VerbList } from '@/domain/verbs/verb';
+import { compileList } from './compile-list';
+
+/** One record a line, so that a change to a verb is a one-line diff. */
+function serialise({ dataVersion, baabs, books, verbs }: VerbList): string {
+  const lines = (records: object[]) => `[\n${records.map((record) => JSON.stringify(record)).join(',\n')}\n]`;
+  return `{"dataVersion":${dataVersion},\n"baabs":${lines(baabs)},\n"books":${lines(books)},\n"verbs":${lines(verbs)}}\n`;
+}
+
+const idsOf = ({ baabs, verbs }: Omit<VerbList, 'dataVersion'>) =>
+  [baabs, verbs].map((records) => records.map(({ id }) => id).sort()).join(';');
+
+/** Rewrites the list from the tables. Its dataVersion rises when a verb or baab comes or goes. */
+export function writeList(contentPath: string, listPath: string): VerbList {
+  const compiled = compileList(contentPath);
+  const previous = JSON.parse(readFileSync(listPath, 'utf8')) as VerbList;
+  const dataVersion = previous.dataVersion + (idsOf(previous) === idsOf(compiled) ? 0 : 1);
+  const list = { dataVersion, ...compiled };
+  writeFileSync(listPath, serialise(list));
+  return list;
+}
