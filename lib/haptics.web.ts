@@ -1,0 +1,2 @@
+/** The web app skips haptics. */
+export function tapLightly(): void {}

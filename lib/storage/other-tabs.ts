@@ -1,0 +1,2 @@
+/** A phone app has no other tabs. */
+export function onChangeInOtherTab(_listener: (key: string | null) => void): void {}

@@ -1,0 +1,4 @@
+/** A phone app has no page around it. */
+export function setPageLanguage(_language: string): void {}
+
+export function keepForOffline(): void {}
