@@ -1,0 +1,37 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APP_ID = 'org.arabicverbpractice.app';
+const LEAF = '#2E7732';
+
+const config: ExpoConfig = {
+  name: 'Arabic Verb Practice',
+  slug: 'arabic-verb-practice',
+  version: '1.0.0',
+  orientation: 'portrait',
+  icon: './assets/images/icon.png',
+  userInterfaceStyle: 'automatic',
+  updates: { enabled: false },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/images/mark.png', backgroundColor: LEAF },
+    predictiveBackGestureEnabled: false,
+    allowBackup: false,
+    // The debug build's own manifest puts back what the development server needs.
+    blockedPermissions: [
+      'INTERNET',
+      'ACCESS_NETWORK_STATE',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+    ].map((permission) => `android.permission.${permission}`),
+  },
+  web: { output: 'single' },
+  plugins: [
+    'expo-font',
+    ['expo-splash-screen', { image: './assets/images/mark.png', imageWidth: 240, backgroundColor: LEAF }],
+  ],
+  experiments: { baseUrl: process.env.BASE_PATH },
+};
+
+export default config;

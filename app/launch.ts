@@ -1,0 +1,18 @@
+import { loadDeferredParts } from '@/components/shell/deferred-parts';
+import { loadFonts } from '@/lib/fonts';
+import { onChangeInOtherTab } from '@/lib/storage/other-tabs';
+import { deviceStorage } from '@/lib/storage/storage';
+import { loadVerbList } from '@/lib/verb-list';
+import { keepForOffline } from '@/lib/web-page';
+import { openStores } from '@/store/launch';
+
+/** Resolves when the first screen can be drawn. */
+export async function launch(): Promise<void> {
+  const reload = await openStores(await loadVerbList(), deviceStorage);
+  onChangeInOtherTab((key) => void reload(key));
+  await loadFonts();
+}
+
+export function afterFirstScreen(): void {
+  void loadDeferredParts().finally(keepForOffline);
+}

@@ -1,0 +1,65 @@
+import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+import { Platform } from 'react-native';
+import { useStrings } from '@/hooks/use-strings';
+import { BASE_PATH } from '@/lib/base-path';
+import { STACK_PATHS, TAB_PATHS, type StackRoutes } from '@/lib/routes';
+import { useTheme } from '@/lib/theme';
+import { NotFoundScreen } from './not-found';
+import { BookScreen } from './practice/book';
+import { MistakesScreen } from './practice/mistakes';
+import { SessionScreen } from './practice/session';
+import { SetupScreen } from './practice/setup';
+import { SummaryScreen } from './practice/summary';
+import { TabsNavigator } from './tabs/navigator';
+import { VerbScreen } from './verb';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+const LINKING: LinkingOptions<StackRoutes> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  config: {
+    path: BASE_PATH,
+    initialRouteName: 'Tabs',
+    screens: { Tabs: { screens: TAB_PATHS }, ...STACK_PATHS, NotFound: '*' },
+  },
+};
+
+const AT_HOME = { routes: [{ name: 'Tabs' }] };
+
+export function RootNavigator({ startAtHome }: { startAtHome: boolean }) {
+  const { colors } = useTheme();
+  const { screens, appName } = useStrings();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }),
+    [colors],
+  );
+  const titleOf = (name = 'Home') =>
+    name === 'Home' ? appName : `${screens[name as keyof typeof screens]} · ${appName}`;
+
+  return (
+    <NavigationContainer
+      theme={theme}
+      linking={LINKING}
+      initialState={startAtHome ? AT_HOME : undefined}
+      documentTitle={{ formatter: (_options, route) => titleOf(route?.name) }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabsNavigator} />
+        <Stack.Screen
+          name="Setup"
+          component={SetupScreen}
+          options={{ presentation: 'containedTransparentModal', animation: 'none' }}
+        />
+        <Stack.Screen name="Session" component={SessionScreen} />
+        <Stack.Screen name="Summary" component={SummaryScreen} />
+        <Stack.Screen name="Mistakes" component={MistakesScreen} />
+        <Stack.Screen name="Book" component={BookScreen} />
+        <Stack.Screen name="Verb" component={VerbScreen} />
+        <Stack.Screen name="NotFound" component={NotFoundScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,57 @@
+import { useMemo } from 'react';
+import { ScreenHeader } from '@/components/shell/screen-header';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Page } from '@/components/ui/page';
+import { Words } from '@/components/ui/words';
+import { ReviewList } from '@/components/verbs/review-list';
+import { byPriority } from '@/domain/review/mistakes';
+import { useAllVerbsIn } from '@/hooks/use-pool';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
+import { clearMistakes } from '@/store/clearing';
+import { ask } from '@/store/dialog';
+import { progressOf } from '@/store/progress';
+
+export function MistakesScreen() {
+  const { tw } = useTheme();
+  const { screens, review } = useStrings();
+  const mistakes = useAllVerbsIn('mistakes');
+  const ordered = useMemo(() => byPriority(mistakes, progressOf), [mistakes]);
+  const clearAll = () => clearMistakes(mistakes.map(({ id }) => id));
+  const askToClearAll = () =>
+    ask({
+      title: review.clearAllTitle,
+      body: review.clearAllBody,
+      actions: [{ label: review.clearAll, testID: 'confirm', variant: 'danger', run: clearAll }],
+    });
+
+  return (
+    <Page>
+      <ScreenHeader withBack title={screens.Mistakes}>
+        {mistakes.length > 0 && (
+          <Button
+            variant="outline"
+            size="small"
+            label={review.clearAll}
+            testID="clear-all"
+            onPress={askToClearAll}
+          />
+        )}
+      </ScreenHeader>
+      {mistakes.length > 0 ? (
+        <ReviewList
+          mode="mistakes"
+          verbs={ordered}
+          header={
+            <Words variant="detail" color="soft" style={tw`px-5 pb-2`}>
+              {review.wayOut}
+            </Words>
+          }
+        />
+      ) : (
+        <EmptyState icon="checkmark-done" message={review.noMistakes} />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,57 @@
+import { Pressable, View } from 'react-native';
+import { SettingChoices } from '@/components/settings/setting-choices';
+import { BaabPicker } from '@/components/setup/baab-picker';
+import { ScopePicker } from '@/components/setup/scope-picker';
+import { SetupFooter } from '@/components/setup/setup-footer';
+import { useDeferredParts } from '@/components/shell/deferred-parts';
+import { ScreenHeader } from '@/components/shell/screen-header';
+import { IconButton } from '@/components/ui/button';
+import { SectionHeading } from '@/components/ui/row';
+import { FORMATS, MODES } from '@/domain/settings/settings';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useShortcuts } from '@/hooks/use-shortcuts';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
+
+export function SetupScreen() {
+  const { tw } = useTheme();
+  const strings = useStrings();
+  const { navigation } = useNavigate();
+  const parts = useDeferredParts();
+  const close = () => navigation.isFocused() && navigation.goBack();
+  useShortcuts(({ kind }) => {
+    if (kind === 'close') close();
+    return kind === 'close';
+  });
+
+  return (
+    <View role="main" style={tw`flex-1 bg-[#000000A0]`}>
+      <Pressable aria-hidden tabIndex={-1} onPress={close} style={tw`absolute inset-0`} />
+      <View style={[tw`flex-1 w-full max-w-column self-center`, { pointerEvents: 'box-none' }]}>
+        {parts && (
+          <parts.Sheet
+            onClose={close}
+            header={
+              <ScreenHeader title={strings.screens.Setup}>
+                <IconButton filled icon="close" label={strings.close} testID="setup-close" onPress={close} />
+              </ScreenHeader>
+            }
+            footer={<SetupFooter />}
+          >
+            <SectionHeading first>{strings.setup.mode}</SectionHeading>
+            <SettingChoices setting="mode" label={strings.setup.mode} values={MODES} names={strings.modes} />
+            <SectionHeading>{strings.setup.format}</SectionHeading>
+            <SettingChoices
+              setting="format"
+              label={strings.setup.format}
+              values={FORMATS}
+              names={strings.formats}
+            />
+            <ScopePicker />
+            <BaabPicker />
+          </parts.Sheet>
+        )}
+      </View>
+    </View>
+  );
+}

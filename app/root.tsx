@@ -1,0 +1,57 @@
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useMemo, useState } from 'react';
+import { useColorScheme, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashGuard } from '@/components/shell/crash-guard';
+import { DialogHost } from '@/components/shell/dialog-host';
+import { ToastHost } from '@/components/shell/toast-host';
+import { EmptyState } from '@/components/ui/empty-state';
+import { useLanguage, useStrings } from '@/hooks/use-strings';
+import { createTheme, ThemeContext } from '@/lib/theme';
+import { setPageLanguage } from '@/lib/web-page';
+import { useSettings } from '@/store/settings';
+import { afterFirstScreen, launch } from './launch';
+import { RootNavigator } from './navigator';
+
+/** Lets the first screen paint before anything else is fetched. */
+const FIRST_SCREEN_MS = 100;
+
+export function Root() {
+  const [stage, setStage] = useState<'launching' | 'ready' | 'failed'>('launching');
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const fontSize = useSettings((settings) => settings.fontSize);
+  const theme = useMemo(() => createTheme(scheme, fontSize), [scheme, fontSize]);
+  const language = useLanguage();
+  const { trouble } = useStrings();
+
+  useEffect(() => setPageLanguage(language), [language]);
+  useEffect(() => {
+    launch().then(
+      () => setStage('ready'),
+      () => setStage('failed'),
+    );
+  }, []);
+  useEffect(() => {
+    if (stage !== 'ready') return;
+    const timer = setTimeout(afterFirstScreen, FIRST_SCREEN_MS);
+    return () => clearTimeout(timer);
+  }, [stage]);
+
+  return (
+    <ThemeContext value={theme}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <View style={theme.tw`flex-1 bg-page`}>
+          <StatusBar style="auto" />
+          {stage === 'failed' && <EmptyState icon="alert-circle" message={trouble.notLoaded} />}
+          {stage === 'ready' && (
+            <CrashGuard message={trouble.crashed}>
+              {(recovered) => <RootNavigator startAtHome={recovered} />}
+            </CrashGuard>
+          )}
+          <ToastHost />
+          <DialogHost />
+        </View>
+      </SafeAreaProvider>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,49 @@
+import { ScrollView } from 'react-native';
+import { Counts } from '@/components/home/counts';
+import { Hero } from '@/components/home/hero';
+import { LanguageSwitch } from '@/components/home/language-switch';
+import { ReviewCard } from '@/components/home/review-card';
+import { StorageWarnings } from '@/components/home/storage-warnings';
+import { BookCard } from '@/components/lessons/book-card';
+import { ScreenHeader } from '@/components/shell/screen-header';
+import { Page } from '@/components/ui/page';
+import { Words } from '@/components/ui/words';
+import { useAllVerbsIn, usePool } from '@/hooks/use-pool';
+import { useStrings } from '@/hooks/use-strings';
+import { useWhileFocused } from '@/hooks/use-while-focused';
+import { useTheme } from '@/lib/theme';
+import { catalog } from '@/store/catalog';
+import { useSettings } from '@/store/settings';
+
+export function HomeScreen() {
+  const { tw } = useTheme();
+  const { appName, home } = useStrings();
+  const mode = useWhileFocused(useSettings, (settings) => settings.mode);
+  const pool = usePool(mode);
+  const mistakes = useAllVerbsIn('mistakes');
+  const favorites = useAllVerbsIn('favorites');
+  const heading = (text: string) => (
+    <Words role="heading" variant="heading" style={tw`mt-2`}>
+      {text}
+    </Words>
+  );
+
+  return (
+    <Page aboveTabs>
+      <ScreenHeader title={appName}>
+        <LanguageSwitch />
+      </ScreenHeader>
+      <ScrollView contentContainerStyle={tw`px-5 pb-6 gap-3`}>
+        <StorageWarnings />
+        <Hero pool={pool} mode={mode} />
+        <Counts verbs={pool.selectedCount} mistakes={mistakes.length} favorites={favorites.length} />
+        {mistakes.length > 0 && heading(home.review)}
+        {mistakes.length > 0 && <ReviewCard mistakes={mistakes} />}
+        {heading(home.books)}
+        {catalog().books.map((book) => (
+          <BookCard key={book.id} book={book} />
+        ))}
+      </ScrollView>
+    </Page>
+  );
+}

@@ -1,0 +1,73 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { setStringAsync } from 'expo-clipboard';
+import { ScrollView, View } from 'react-native';
+import { DeadEnd } from '@/components/shell/dead-end';
+import { ScreenHeader } from '@/components/shell/screen-header';
+import { Button } from '@/components/ui/button';
+import { Page } from '@/components/ui/page';
+import { Tag } from '@/components/ui/tag';
+import { Words } from '@/components/ui/words';
+import { StarButton } from '@/components/verbs/star-button';
+import { Streak } from '@/components/verbs/streak';
+import { VerbFacts } from '@/components/verbs/verb-facts';
+import { VerbForms } from '@/components/verbs/verb-forms';
+import { FORMS, withPreposition, type Verb } from '@/domain/verbs/verb';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useVerbProgress } from '@/hooks/use-records';
+import { useStrings } from '@/hooks/use-strings';
+import type { StackRoutes } from '@/lib/routes';
+import { useTheme } from '@/lib/theme';
+import { catalog } from '@/store/catalog';
+import { clearMistakes } from '@/store/clearing';
+import { showToast } from '@/store/notices';
+
+async function copyForms(verb: Verb) {
+  const copied = await setStringAsync(FORMS.map((form) => verb[form]).join('، '));
+  showToast(copied ? 'copied' : 'notCopied');
+}
+
+export function VerbScreen({ route }: NativeStackScreenProps<StackRoutes, 'Verb'>) {
+  const { tw } = useTheme();
+  const strings = useStrings();
+  const { goHome } = useNavigate();
+  const verbId = route.params?.id ?? '';
+  const verb = catalog().findVerb(verbId);
+  const { inMistakes } = useVerbProgress(verbId);
+
+  if (!verb) return <DeadEnd message={strings.verb.notFound} onHome={goHome} />;
+  return (
+    <Page testID="verb-detail">
+      <ScreenHeader withBack title={strings.screens.Verb}>
+        <StarButton verbId={verb.id} testID="star" />
+      </ScreenHeader>
+      <ScrollView contentContainerStyle={tw`px-5 pb-6 gap-3`}>
+        <Words variant="title">
+          {verb.preposition ? `${verb.meaningBn} (${withPreposition(verb)})` : verb.meaningBn}
+        </Words>
+        <View style={tw`flex-row items-center justify-between`}>
+          <Tag>{catalog().baab(verb.baabId).labelBn}</Tag>
+          <Streak verbId={verb.id} />
+        </View>
+        <VerbForms verb={verb} />
+        {verb.noteBn && <Words variant="detail">{verb.noteBn}</Words>}
+        <View>
+          <VerbFacts verb={verb} />
+        </View>
+        <Button
+          variant="outline"
+          icon="copy-outline"
+          label={strings.verb.copy}
+          testID="copy"
+          onPress={() => void copyForms(verb)}
+        />
+        <Button
+          variant="outline"
+          label={strings.review.clear}
+          testID="clear-mistake"
+          disabled={!inMistakes}
+          onPress={() => clearMistakes([verb.id])}
+        />
+      </ScrollView>
+    </Page>
+  );
+}

@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Tag } from '@/components/ui/tag';
+import { Words } from '@/components/ui/words';
+import { weakestBaabs } from '@/domain/review/mistakes';
+import type { Verb } from '@/domain/verbs/verb';
+import { useStartPractice } from '@/hooks/use-start-practice';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
+import { catalog } from '@/store/catalog';
+
+export function ReviewCard({ mistakes }: { mistakes: Verb[] }) {
+  const { tw } = useTheme();
+  const { home, digits } = useStrings();
+  const start = useStartPractice();
+  return (
+    <View style={tw`p-4 gap-3 rounded-2xl bg-card border border-line`}>
+      <Button
+        icon="refresh"
+        label={home.reviewMistakes(mistakes.length)}
+        testID="review-mistakes"
+        onPress={() => start(mistakes, 'mistakes')}
+      />
+      <Words variant="detail" color="soft">
+        {home.weakestBaabs}
+      </Words>
+      <View style={tw`flex-row flex-wrap gap-1.5`}>
+        {weakestBaabs(catalog().baabs, mistakes).map(({ baab, count }) => (
+          <Tag key={baab.id} variant="bad" testID="weak-baab">{`${baab.labelBn} · ${digits(count)}`}</Tag>
+        ))}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { memo, useMemo } from 'react';
+import { verbsInLessons } from '@/domain/lessons/scope';
+import { standingOf } from '@/domain/lessons/standing';
+import type { Book } from '@/domain/verbs/verb';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useRecords } from '@/hooks/use-records';
+import { useStrings } from '@/hooks/use-strings';
+import { catalog } from '@/store/catalog';
+import { StandingCard } from './standing-card';
+
+export const BookCard = memo(function BookCard({ book }: { book: Book }) {
+  const { lessons } = useStrings();
+  const { navigation } = useNavigate();
+  const { progressOf } = useRecords();
+  const verbs = useMemo(() => verbsInLessons(catalog().verbs, book.lessons), [book]);
+  return (
+    <StandingCard
+      kind="book"
+      title={lessons.title(book)}
+      subtitle={[lessons.author(book), lessons.lessonCount(book.lessons.length)].filter(Boolean).join(' · ')}
+      standing={standingOf(verbs, progressOf)}
+      testID={`book-${book.id}`}
+      onPress={() => navigation.navigate('Book', { id: book.id })}
+    />
+  );
+});

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { IconSquare } from '@/components/ui/icon-square';
+import { Meter } from '@/components/ui/meter';
+import { Tappable } from '@/components/ui/tappable';
+import { Words } from '@/components/ui/words';
+import type { Standing } from '@/domain/lessons/standing';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
+
+interface Props {
+  kind: 'book' | 'lesson';
+  title: string;
+  subtitle?: string;
+  standing: Standing;
+  testID: string;
+  onPress: () => void;
+}
+
+/** A book or a lesson, with how the learner stands in it. */
+export function StandingCard({ kind, title, subtitle, standing, testID, onPress }: Props) {
+  const { tw } = useTheme();
+  const strings = useStrings();
+  const { total, correct, mistakes } = standing;
+  const figures = [
+    strings.verbCount(total),
+    strings.lessons.correct(correct),
+    strings.mistakeCount(mistakes),
+  ];
+  return (
+    <Tappable
+      testID={testID}
+      onPress={onPress}
+      style={tw`p-3 flex-row items-center gap-3 rounded-2xl bg-card border border-line`}
+    >
+      {kind === 'book' && <IconSquare icon="book" />}
+      <View style={tw`flex-1 gap-0.5`}>
+        <Words variant="strong">{title}</Words>
+        {subtitle && (
+          <Words variant="detail" color="soft">
+            {subtitle}
+          </Words>
+        )}
+        <Meter share={correct / total} />
+        <Words variant="caption" color="soft">
+          {figures.join(' · ')}
+        </Words>
+      </View>
+      {kind === 'book' ? (
+        <Icon name="chevron-forward" color="soft" />
+      ) : (
+        <IconSquare size="small" icon={correct === total ? 'checkmark-done' : 'play'} />
+      )}
+    </Tappable>
+  );
+}

@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Tag } from '@/components/ui/tag';
+import { Streak } from '@/components/verbs/streak';
+import type { Card } from '@/domain/session/session';
+import type { Verb } from '@/domain/verbs/verb';
+import { useTheme } from '@/lib/theme';
+import { catalog } from '@/store/catalog';
+import { Answer } from './answer';
+import { Prompt } from './prompt';
+import { WrongPicks } from './wrong-picks';
+
+/** Below this window height the teaching takes the prompt's place; the answer repeats the prompt anyway. */
+const ROOM_FOR_PROMPT_AND_ANSWER = 800;
+
+export const CardFace = memo(function CardFace({ card, verb }: { card: Card; verb: Verb }) {
+  const { tw } = useTheme();
+  const { height } = useWindowDimensions();
+  const { question, outcome, revealed } = card;
+  const selfRated = question.format === 'meaning';
+  const showsAnswer = outcome === 'wrong' || (selfRated && revealed);
+  const showsPrompt = !showsAnswer || selfRated || height >= ROOM_FOR_PROMPT_AND_ANSWER;
+  const showsBaab = question.format !== 'baab' || outcome !== null;
+  const border = outcome === 'correct' ? 'border-good' : outcome ? 'border-bad' : 'border-line';
+
+  return (
+    <ScrollView
+      // Reachable by keyboard only when it may have something to scroll.
+      tabIndex={showsAnswer ? 0 : undefined}
+      style={tw`flex-1 rounded-3xl bg-card border ${border}`}
+      contentContainerStyle={tw`grow px-2 pt-2 pb-1.5`}
+    >
+      <View style={tw`min-h-5.5 px-1 flex-row items-center justify-between`}>
+        <View>{showsBaab && <Tag testID="card-baab">{catalog().baab(verb.baabId).labelBn}</Tag>}</View>
+        <Streak verbId={verb.id} />
+      </View>
+      <View style={tw`grow justify-center`}>
+        {showsPrompt && <Prompt verb={verb} question={question} />}
+        {showsAnswer && <Answer verb={verb} />}
+        {outcome === 'wrong' && <WrongPicks card={card} verb={verb} />}
+      </View>
+    </ScrollView>
+  );
+});

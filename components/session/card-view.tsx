@@ -1,0 +1,44 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { indexOf, type Session } from '@/domain/session/session';
+import { useSettled } from '@/hooks/use-settled';
+import { useCardShortcuts } from '@/hooks/use-card-shortcuts';
+import { useTheme } from '@/lib/theme';
+import { catalog } from '@/store/catalog';
+import { useDialog } from '@/store/dialog';
+import { nextCard } from '@/store/practice';
+import { CardFace } from './card-face';
+import { Options } from './options';
+import { SelfRating } from './self-rating';
+import { Verdict } from './verdict';
+
+const CORRECT_SHOWN_MS = 550;
+
+export function CardView({ session }: { session: Session }) {
+  const { tw } = useTheme();
+  const { card, lastAnswer } = session;
+  const verb = catalog().verb(card.verbId);
+  const settled = useSettled(`${session.id} ${indexOf(session)} ${card.picks.length} ${card.outcome}`);
+  const takesAnswer = settled && !card.outcome;
+  useCardShortcuts(card, takesAnswer);
+
+  const dialogOpen = useDialog(({ request }) => request !== null);
+  const movesOn = card.outcome === 'correct' && !dialogOpen;
+  useEffect(() => {
+    if (!movesOn) return;
+    const timer = setTimeout(nextCard, CORRECT_SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [movesOn]);
+
+  return (
+    <View style={tw`flex-1 px-5`}>
+      <CardFace card={card} verb={verb} />
+      <Verdict card={card} comesBack={lastAnswer?.comesBack ?? false} />
+      {card.question.format === 'meaning' ? (
+        <SelfRating card={card} enabled={takesAnswer} />
+      ) : (
+        <Options card={card} verb={verb} enabled={takesAnswer} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,74 @@
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Tappable } from '@/components/ui/tappable';
+import { Words } from '@/components/ui/words';
+import { verbsInScope } from '@/domain/lessons/scope';
+import { groupByBaab } from '@/domain/verbs/grouping';
+import type { Baab } from '@/domain/verbs/verb';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
+import { catalog } from '@/store/catalog';
+import { changeSettings, toggleBaab, useSettings } from '@/store/settings';
+
+const BaabToggle = memo(function BaabToggle({ baab, count }: { baab: Baab; count: number }) {
+  const { tw } = useTheme();
+  const { verbCount } = useStrings();
+  const on = useSettings(({ disabledBaabIds }) => !disabledBaabIds.includes(baab.id));
+  return (
+    <Tappable
+      role="checkbox"
+      aria-checked={on}
+      testID={`baab-${baab.id}`}
+      onPress={() => toggleBaab(baab.id)}
+      style={tw.style(
+        'grow basis-2/5 min-h-14 px-2 py-1 flex-row items-center gap-1.5 rounded-2xl border',
+        on ? 'bg-goodtint border-good' : 'bg-card border-line',
+      )}
+    >
+      <Icon name={on ? 'checkbox' : 'square-outline'} size={20} color={on ? 'good' : 'soft'} />
+      <View style={tw`flex-1`}>
+        <Words variant="label">{baab.labelBn}</Words>
+        <Words variant="caption" color="soft">
+          {verbCount(count)}
+        </Words>
+      </View>
+    </Tappable>
+  );
+});
+
+export const BaabPicker = memo(function BaabPicker() {
+  const { tw } = useTheme();
+  const { setup } = useStrings();
+  const scope = useSettings((settings) => settings.scope);
+  const groups = useMemo(() => groupByBaab(catalog().baabs, verbsInScope(catalog(), scope)), [scope]);
+  return (
+    <>
+      <View style={tw`mt-3 -mr-3 flex-row items-center`}>
+        <Words role="heading" variant="label" color="soft" style={tw`flex-1`}>
+          {setup.baabs}
+        </Words>
+        <Button
+          variant="plain"
+          size="small"
+          label={setup.selectAll}
+          testID="baabs-all"
+          onPress={() => changeSettings({ disabledBaabIds: [] })}
+        />
+        <Button
+          variant="plain"
+          size="small"
+          label={setup.selectNone}
+          testID="baabs-none"
+          onPress={() => changeSettings({ disabledBaabIds: catalog().baabs.map(({ id }) => id) })}
+        />
+      </View>
+      <View style={tw`flex-row flex-wrap gap-2`}>
+        {groups.map(({ baab, verbs }) => (
+          <BaabToggle key={baab.id} baab={baab} count={verbs.length} />
+        ))}
+      </View>
+    </>
+  );
+});

@@ -1,0 +1,37 @@
+import { Announcement } from '@/components/ui/announcement';
+import { Button } from '@/components/ui/button';
+import { Words } from '@/components/ui/words';
+import { usePool } from '@/hooks/use-pool';
+import { useStartPractice } from '@/hooks/use-start-practice';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
+import { useSettings } from '@/store/settings';
+
+export function SetupFooter() {
+  const { tw } = useTheme();
+  const strings = useStrings();
+  const start = useStartPractice('replace');
+  const mode = useSettings((settings) => settings.mode);
+  const { verbs, emptyCause } = usePool(mode);
+  const status = emptyCause ? strings.emptyPool[emptyCause] : strings.verbCount(verbs.length);
+  return (
+    <>
+      <Announcement text={status}>
+        <Words
+          variant="label"
+          color={emptyCause ? 'bad' : 'soft'}
+          testID="pool-status"
+          style={tw`text-center`}
+        >
+          {status}
+        </Words>
+      </Announcement>
+      <Button
+        label={strings.setup.start}
+        testID="setup-start"
+        disabled={emptyCause !== null}
+        onPress={() => start(verbs, mode)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { Component, type ReactNode } from 'react';
+import { DeadEnd } from './dead-end';
+
+interface Props {
+  message: string;
+  /** Told whether it is being drawn anew after a crash. */
+  children: (recovered: boolean) => ReactNode;
+}
+
+/** Progress lives in the stores, outside the tree that this replaces. */
+export class CrashGuard extends Component<Props> {
+  state = { crashed: false, recovered: false };
+
+  static getDerivedStateFromError() {
+    return { crashed: true };
+  }
+
+  render() {
+    const { message, children } = this.props;
+    if (!this.state.crashed) return children(this.state.recovered);
+    return <DeadEnd message={message} onHome={() => this.setState({ crashed: false, recovered: true })} />;
+  }
+}

@@ -1,0 +1,44 @@
+import { Modal, ScrollView, View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Words } from '@/components/ui/words';
+import { useSettled } from '@/hooks/use-settled';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
+import { closeDialog, useDialog, type DialogRequest } from '@/store/dialog';
+
+export function DialogHost() {
+  const request = useDialog((state) => state.request);
+  return request && <Dialog {...request} />;
+}
+
+function Dialog({ title, body, actions }: DialogRequest) {
+  const { tw } = useTheme();
+  const strings = useStrings();
+  const settled = useSettled();
+  return (
+    <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={closeDialog}>
+      <ScrollView style={tw`bg-[#000000A0]`} contentContainerStyle={tw`grow items-center justify-center p-5`}>
+        <View style={tw`w-full max-w-96 p-5 gap-2 rounded-3xl bg-card border border-line`}>
+          <Words role="heading" variant="heading">
+            {title}
+          </Words>
+          <Words color="soft" style={tw`mb-2`}>
+            {body}
+          </Words>
+          {actions.map(({ run, ...action }) => (
+            <Button
+              key={action.testID}
+              {...action}
+              held={!settled}
+              onPress={() => {
+                closeDialog();
+                run();
+              }}
+            />
+          ))}
+          <Button variant="plain" label={strings.cancel} testID="cancel" onPress={closeDialog} />
+        </View>
+      </ScrollView>
+    </Modal>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/ui/button';
+import { Words } from '@/components/ui/words';
+import { useNavigate } from '@/hooks/use-navigate';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
+
+interface Props {
+  title: string;
+  withBack?: boolean;
+  children?: ReactNode;
+}
+
+export function ScreenHeader({ title, withBack, children }: Props) {
+  const { tw } = useTheme();
+  const strings = useStrings();
+  const { navigation } = useNavigate();
+  return (
+    <View style={tw`min-h-16 px-5 py-2 flex-row items-center gap-3`}>
+      {withBack && (
+        <IconButton filled icon="arrow-back" label={strings.back} testID="back" onPress={navigation.goBack} />
+      )}
+      <Words role="heading" variant="title" style={tw`flex-1`}>
+        {title}
+      </Words>
+      {children}
+    </View>
+  );
+}

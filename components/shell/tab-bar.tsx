@@ -1,0 +1,46 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { Icon } from '@/components/ui/icon';
+import { Tappable } from '@/components/ui/tappable';
+import { Words } from '@/components/ui/words';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
+
+const ICONS = {
+  Home: 'home',
+  Browse: 'list',
+  Search: 'search',
+  Favorites: 'star',
+  Settings: 'settings',
+} as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { tw } = useTheme();
+  const { screens } = useStrings();
+  return (
+    <View role="navigation" style={[tw`bg-card border-t border-line`, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={tw`flex-row w-full max-w-column self-center`}>
+        {state.routes.map((route, place) => {
+          const name = route.name as keyof typeof ICONS;
+          const active = place === state.index;
+          const color = active ? 'good' : 'soft';
+          return (
+            <Tappable
+              key={name}
+              role="tab"
+              aria-selected={active}
+              testID={`tab-${name.toLowerCase()}`}
+              onPress={() => navigation.navigate(name)}
+              style={tw`flex-1 min-h-14 pt-1 items-center justify-center`}
+            >
+              <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} color={color} />
+              <Words variant={active ? 'tag' : 'caption'} color={color}>
+                {screens[name]}
+              </Words>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,56 @@
+import { View } from 'react-native';
+import { useDeferredParts } from '@/components/shell/deferred-parts';
+import { Words } from '@/components/ui/words';
+import type { Score } from '@/domain/session/score';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
+
+const RING_SIZE = 168;
+
+export function ScoreBoard({ score, headline }: { score: Score; headline: string }) {
+  const { tw, colors } = useTheme();
+  const { summary, digits } = useStrings();
+  const parts = useDeferredParts();
+  return (
+    <View style={tw`items-center gap-3 py-4`}>
+      <View style={{ width: RING_SIZE, height: RING_SIZE }}>
+        {parts && (
+          <parts.Ring
+            size={RING_SIZE}
+            thickness={12}
+            progress={score.accuracy / 100}
+            animated={false}
+            borderWidth={0}
+            strokeCap={score.accuracy > 0 ? 'round' : 'butt'}
+            color={colors.good}
+            unfilledColor={colors.line}
+          />
+        )}
+        <View style={tw`absolute inset-0 items-center justify-center`}>
+          <Words variant="display" testID="accuracy">{`${digits(score.accuracy)}%`}</Words>
+          <Words variant="detail" color="soft">
+            {summary.accuracy}
+          </Words>
+        </View>
+      </View>
+      <Words role="heading" variant="title" style={tw`text-center`}>
+        {headline}
+      </Words>
+      <View style={tw`flex-row gap-2`}>
+        {(['correct', 'wrong'] as const).map((outcome) => {
+          const color = outcome === 'correct' ? 'good' : 'bad';
+          return (
+            <View key={outcome} style={tw`min-w-28 px-3 py-1.5 items-center rounded-2xl bg-${color}tint`}>
+              <Words variant="title" color={color} testID={`score-${outcome}`}>
+                {digits(score[outcome])}
+              </Words>
+              <Words variant="detail" color={color}>
+                {summary[outcome]}
+              </Words>
+            </View>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, View, type ViewStyle } from 'react-native';
+
+interface Props {
+  /** What the children say, for iOS, which has no live regions. */
+  text: string;
+  children: ReactNode;
+  style?: ViewStyle;
+}
+
+/** Has a screen reader speak its contents when they change. It must be mounted before they do. */
+export function Announcement({ text, children, style }: Props) {
+  useEffect(() => {
+    if (Platform.OS === 'ios' && text) AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+  return (
+    <View aria-live="polite" style={style}>
+      {children}
+    </View>
+  );
+}

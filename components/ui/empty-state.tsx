@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import { useTheme } from '@/lib/theme';
+import { IconSquare } from './icon-square';
+import { Words } from './words';
+
+interface Props {
+  icon: IconName;
+  message: string;
+  children?: ReactNode;
+}
+
+export function EmptyState({ icon, message, children }: Props) {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`items-center gap-4 px-8 py-16`}>
+      <IconSquare icon={icon} />
+      <Words color="soft" style={tw`text-center`}>
+        {message}
+      </Words>
+      {children}
+    </View>
+  );
+}

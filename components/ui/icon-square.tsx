@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import { useTheme } from '@/lib/theme';
+import { Icon } from './icon';
+
+const SIZES = { small: { box: 'w-9 h-9', icon: 18 }, large: { box: 'w-12 h-12', icon: 24 } };
+
+interface Props {
+  icon: IconName;
+  variant?: 'good' | 'bad' | 'star';
+  size?: keyof typeof SIZES;
+}
+
+export function IconSquare({ icon, variant = 'good', size = 'large' }: Props) {
+  const { tw } = useTheme();
+  return (
+    <View style={tw`items-center justify-center rounded-xl bg-${variant}tint ${SIZES[size].box}`}>
+      <Icon name={icon} size={SIZES[size].icon} color={variant} />
+    </View>
+  );
+}

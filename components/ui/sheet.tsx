@@ -1,0 +1,52 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/lib/theme';
+
+interface Props {
+  header: ReactNode;
+  children: ReactNode;
+  footer: ReactNode;
+  onClose: () => void;
+}
+
+const SNAP_POINTS = ['92%'];
+const SLIDE = { duration: 180 };
+
+/** Open from the moment it is mounted. Only the children scroll. */
+export function Sheet({ header, children, footer, onClose }: Props) {
+  const { tw } = useTheme();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <GestureHandlerRootView style={{ flex: 1, pointerEvents: 'box-none' }}>
+      <BottomSheet
+        snapPoints={SNAP_POINTS}
+        animationConfigs={SLIDE}
+        topInset={top}
+        enableDynamicSizing={false}
+        enablePanDownToClose
+        onClose={onClose}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={null}
+        style={tw`bg-page rounded-t-3xl`}
+        handleComponent={Handle}
+      >
+        {header}
+        <BottomSheetScrollView contentContainerStyle={tw`px-5 pb-4`}>{children}</BottomSheetScrollView>
+        <View style={[tw`px-5 pt-3 gap-2 border-t border-line`, { paddingBottom: bottom + 12 }]}>
+          {footer}
+        </View>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+/** The library's own handle calls itself a slider, which a screen reader cannot work. */
+function Handle() {
+  const { tw } = useTheme();
+  return <View style={tw`self-center w-10 h-1 mt-3 rounded-full bg-edge`} />;
+}

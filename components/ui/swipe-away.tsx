@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useTheme } from '@/lib/theme';
+import { Words } from './words';
+
+interface Props {
+  label: string;
+  onDragStart: () => void;
+  onSwiped: () => void;
+  children: ReactNode;
+}
+
+/** Swipe left to remove. The row must also have a visible button that does the same. */
+export function SwipeAway({ label, onDragStart, onSwiped, children }: Props) {
+  const { tw } = useTheme();
+  return (
+    <GestureHandlerRootView style={tw`w-full`}>
+      <Swipeable
+        rightThreshold={80}
+        onSwipeableOpenStartDrag={onDragStart}
+        onSwipeableWillOpen={onSwiped}
+        renderRightActions={() => (
+          <View aria-hidden style={tw`w-32 px-3 justify-center bg-brick`}>
+            <Words variant="label" color="snow" style={tw`text-center`}>
+              {label}
+            </Words>
+          </View>
+        )}
+      >
+        {children}
+      </Swipeable>
+    </GestureHandlerRootView>
+  );
+}

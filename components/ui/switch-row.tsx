@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+import { useTheme } from '@/lib/theme';
+import { ROW_STYLE } from './row';
+import { Tappable } from './tappable';
+import { Words } from './words';
+
+interface Props {
+  label: string;
+  on: boolean;
+  onChange: (on: boolean) => void;
+  testID: string;
+}
+
+/** The whole row is the switch, since the system's own is too small a target on the web. */
+export function SwitchRow({ label, on, onChange, testID }: Props) {
+  const { tw } = useTheme();
+  return (
+    <Tappable
+      role="switch"
+      aria-checked={on}
+      testID={testID}
+      onPress={() => onChange(!on)}
+      style={tw`${ROW_STYLE}`}
+    >
+      <Words style={tw`flex-1`}>{label}</Words>
+      <View style={tw.style('w-12 p-1 rounded-full', on ? 'bg-leaf items-end' : 'bg-edge')}>
+        <View style={tw`w-5 h-5 rounded-full bg-snow`} />
+      </View>
+    </Tappable>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ColorName } from '@/constants/colors';
+import { useTheme } from '@/lib/theme';
+import { Words } from './words';
+
+const VARIANTS = {
+  good: { box: 'bg-goodtint', text: 'good' },
+  bad: { box: 'bg-badtint', text: 'bad' },
+  neutral: { box: 'bg-muted', text: 'soft' },
+  onHero: { box: 'bg-forest', text: 'mint' },
+} satisfies Record<string, { box: string; text: ColorName }>;
+
+interface Props {
+  children: string;
+  variant?: keyof typeof VARIANTS;
+  testID?: string;
+}
+
+export function Tag({ children, variant = 'good', testID }: Props) {
+  const { tw } = useTheme();
+  const { box, text } = VARIANTS[variant];
+  return (
+    <Words variant="tag" color={text} testID={testID} style={tw`self-start px-2.5 py-0.5 rounded-xl ${box}`}>
+      {children}
+    </Words>
+  );
+}

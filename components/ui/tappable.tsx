@@ -1,0 +1,27 @@
+import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: ViewStyle;
+  onPress: () => void;
+}
+
+/** Browsers press a button on Space, but leave that key to us on a radio, checkbox or switch. */
+const pressOnSpace = (onPress: () => void) => ({
+  onKeyDown(event: { key: string; preventDefault: () => void }) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress();
+  },
+});
+
+export function Tappable({ style, role = 'button', onPress, ...props }: TappableProps) {
+  return (
+    <Pressable
+      {...props}
+      {...(role !== 'button' && pressOnSpace(onPress))}
+      role={role}
+      onPress={() => onPress()}
+      style={({ pressed }) => (pressed ? { ...style, opacity: 0.65 } : style)}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { Words } from '@/components/ui/words';
+import type { Verb } from '@/domain/verbs/verb';
+import { usePool } from '@/hooks/use-pool';
+import { useStartPractice } from '@/hooks/use-start-practice';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
+import { LongList } from './long-list';
+import { ReviewRow, type ReviewMode } from './review-row';
+
+interface Props {
+  mode: ReviewMode;
+  verbs: Verb[];
+  header?: ReactElement;
+}
+
+/** All the mistakes or favorites, over a button that practises those within the saved selection. */
+export function ReviewList({ mode, verbs, header }: Props) {
+  const { tw } = useTheme();
+  const { review } = useStrings();
+  const start = useStartPractice();
+  const pool = usePool(mode);
+  const leftOut = verbs.length - pool.verbs.length;
+  return (
+    <>
+      <LongList
+        data={verbs}
+        keyExtractor={(verb) => verb.id}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => <ReviewRow verb={item} mode={mode} />}
+      />
+      <View style={tw`px-5 py-3 gap-2 border-t border-line`}>
+        {leftOut > 0 && (
+          <>
+            <Words variant="detail" color="soft" testID="left-out" style={tw`text-center`}>
+              {review.leftOut(leftOut)}
+            </Words>
+            <Button
+              variant="outline"
+              label={review.include(verbs.length)}
+              testID="practice-all"
+              onPress={() => start(verbs, mode)}
+            />
+          </>
+        )}
+        <Button
+          label={review.practice[mode]}
+          testID={`practice-${mode}`}
+          disabled={pool.verbs.length === 0}
+          onPress={() => start(pool.verbs, mode)}
+        />
+      </View>
+    </>
+  );
+}

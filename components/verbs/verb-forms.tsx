@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+import { Arabic, Words } from '@/components/ui/words';
+import { FORMS, type Verb } from '@/domain/verbs/verb';
+import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
+
+/** The five forms, large, one a row. */
+export function VerbForms({ verb }: { verb: Verb }) {
+  const { tw } = useTheme();
+  const strings = useStrings();
+  return (
+    <View style={tw`px-4 rounded-2xl bg-card border border-line`}>
+      {FORMS.map((form, place) => {
+        const rare = verb.rareCommand && (form === 'amr' || form === 'nahi');
+        return (
+          <View key={form} style={tw.style('flex-row items-center', place > 0 && 'border-t border-line')}>
+            <Words variant="detail" color="soft" style={tw`flex-1`}>
+              {rare ? `${strings.forms[form]} (${strings.verb.rareCommand})` : strings.forms[form]}
+            </Words>
+            <Arabic size="large">{verb[form]}</Arabic>
+          </View>
+        );
+      })}
+    </View>
+  );
+}

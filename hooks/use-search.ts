@@ -1,0 +1,18 @@
+import { useEffect, useMemo } from 'react';
+import { buildSearchIndex, searchVerbs, type SearchIndex, type SearchResult } from '@/domain/search/search';
+import { catalog } from '@/store/catalog';
+
+let index: SearchIndex | undefined;
+
+const searchIndex = () => (index ??= buildSearchIndex(catalog().verbs));
+
+/** Long enough for the screen to paint first, and shorter than it takes to reach the field. */
+const INDEX_DELAY_MS = 100;
+
+export function useSearch(query: string): SearchResult {
+  useEffect(() => {
+    const timer = setTimeout(searchIndex, INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return useMemo(() => (query ? searchVerbs(searchIndex(), query) : { kind: 'empty' }), [query]);
+}

@@ -1,0 +1,7 @@
+const { copyFileSync } = require('node:fs');
+const { getDefaultConfig } = require('expo/metro-config');
+
+// The web app fetches the verb list as a file, and Expo serves files only from public/.
+copyFileSync(`${__dirname}/assets/data/verbs.json`, `${__dirname}/public/verbs.json`);
+
+module.exports = getDefaultConfig(__dirname);
