@@ -38,6 +38,10 @@ function defective(root: string, baab: BaabId): Pattern {
 const HOLLOWING_BAABS: BaabId[] = ['ifal', 'istifal', 'iftial', 'infial'];
 const BAABS_WITH_OWN_SHADDA: BaabId[] = ['tafil', 'tafaul', 'ifilal'];
 
+/** Some hollow verbs of these baabs conjugate as sound ones: عَوِرَ، أَحْوَجَ، اِسْتَجْوَبَ، اِزْدَوَجَ. */
+const mayKeepWeakAyn = (ayn: string, baab: BaabId): boolean =>
+  baab === 'samia' || baab === 'ifal' || baab === 'istifal' || (baab === 'iftial' && ayn === 'و');
+
 function shapesOfStem(root: string, baab: BaabId): Pattern[] {
   const sound = PATTERNS[baab];
   const ayn = root.charAt(1);
@@ -48,8 +52,7 @@ function shapesOfStem(root: string, baab: BaabId): Pattern[] {
   if (ayn === lam && !BAABS_WITH_OWN_SHADDA.includes(baab)) return [mapForms(sound, mergeTwins)];
   if (isWeak(ayn) && (isSimple(baab) || HOLLOWING_BAABS.includes(baab))) {
     const hollow = mapForms(sound, hollowOut);
-    // Verbs of colour or defect (عَوِرَ) and of mutual action (اِزْدَوَجَ) keep the weak letter.
-    return baab === 'samia' || (baab === 'iftial' && ayn === 'و') ? [hollow, sound] : [hollow];
+    return mayKeepWeakAyn(ayn, baab) ? [hollow, sound] : [hollow];
   }
   return [sound];
 }
@@ -74,6 +77,10 @@ function shapesOfOpening(forms: Pattern, fa: string, baab: BaabId): Pattern[] {
   const clusters = baab === 'iftial' ? IFTIAL_CLUSTERS[fa] : undefined;
   if (clusters) {
     return clusters.map((cluster) => mapForms(forms, (form) => form.replace(toSounds('Ft'), cluster)));
+  }
+  // اِنْمَحَى is also اِمَّحَى.
+  if (fa === 'م' && baab === 'infial') {
+    return [forms, mapForms(forms, (form) => form.replace(toSounds('nF'), 'FF'))];
   }
   // يَعِدُ، يَضَعُ، يَرِثُ
   if (fa === 'و' && WAW_DROPPING_BAABS.includes(baab)) {
