@@ -38,7 +38,8 @@ export function SetupScreen() {
             }
             footer={<SetupFooter />}
           >
-            <SectionHeading first>{strings.setup.mode}</SectionHeading>
+            <ScopePicker />
+            <SectionHeading>{strings.setup.mode}</SectionHeading>
             <SettingChoices setting="mode" label={strings.setup.mode} values={MODES} names={strings.modes} />
             <SectionHeading>{strings.setup.format}</SectionHeading>
             <SettingChoices
@@ -47,7 +48,7 @@ export function SetupScreen() {
               values={FORMATS}
               names={strings.formats}
             />
-            <ScopePicker />
+
             <BaabPicker />
           </parts.Sheet>
         )}

@@ -40,7 +40,9 @@ export function SetupButton() {
       <View style={tw`flex-1`}>
         <Words variant="strong" color="snow">{`${strings.modes[mode]} · ${strings.formats[format]}`}</Words>
         <Words variant="detail" color="mint">
-          {`${describeScope(scope, strings)} · ${strings.home.enabledBaabs(enabled, baabs.length)}`}
+          {[describeScope(scope, strings), strings.home.enabledBaabs(enabled, baabs.length)].join(
+            scope.kind === 'book' ? '\n' : ' · ',
+          )}
         </Words>
       </View>
       <Icon name="options" color="snow" />

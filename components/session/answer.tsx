@@ -5,7 +5,7 @@ import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/lib/theme';
 
 /** The meaning and the five forms, right to left in the order in which they are recited. */
-export function Answer({ verb }: { verb: Verb }) {
+export function Answer({ verb, missed }: { verb: Verb; missed: string[] }) {
   const { tw } = useTheme();
   const { forms } = useStrings();
   return (
@@ -17,7 +17,11 @@ export function Answer({ verb }: { verb: Verb }) {
         {FORMS.map((form) => (
           <View key={form} style={tw`min-w-[33%] items-center`}>
             <Arabic size="small">{form === 'maadi' ? withPreposition(verb) : verb[form]}</Arabic>
-            <Words variant="caption" color="soft" style={tw`-mt-1 -mb-1`}>
+            <Words
+              variant={missed.includes(form) ? 'tag' : 'caption'}
+              color={missed.includes(form) ? 'bad' : 'soft'}
+              style={tw`-mb-1.5`}
+            >
               {forms[form]}
             </Words>
           </View>

@@ -2,16 +2,16 @@ import { memo } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Tag } from '@/components/ui/tag';
 import { Streak } from '@/components/verbs/streak';
-import type { Card } from '@/domain/session/session';
+import { missesOn, type Card } from '@/domain/session/session';
 import type { Verb } from '@/domain/verbs/verb';
 import { useTheme } from '@/lib/theme';
 import { catalog } from '@/store/catalog';
 import { Answer } from './answer';
 import { Prompt } from './prompt';
-import { WrongPicks } from './wrong-picks';
+import { WrongPick } from './wrong-pick';
 
-/** Below this window height the teaching takes the prompt's place; the answer repeats the prompt anyway. */
-const ROOM_FOR_PROMPT_AND_ANSWER = 800;
+/** In a lower window the answer takes the prompt's place, and only the pick on show is explained. */
+const ROOMY_HEIGHT = 820;
 
 export const CardFace = memo(function CardFace({ card, verb }: { card: Card; verb: Verb }) {
   const { tw } = useTheme();
@@ -19,7 +19,9 @@ export const CardFace = memo(function CardFace({ card, verb }: { card: Card; ver
   const { question, outcome, revealed } = card;
   const selfRated = question.format === 'meaning';
   const showsAnswer = outcome === 'wrong' || (selfRated && revealed);
-  const showsPrompt = !showsAnswer || selfRated || height >= ROOM_FOR_PROMPT_AND_ANSWER;
+  const roomy = height >= ROOMY_HEIGHT;
+  const showsPrompt = !showsAnswer || selfRated || roomy;
+  const misses = outcome ? missesOn(card, verb) : [];
   const showsBaab = question.format !== 'baab' || outcome !== null;
   const border = outcome === 'correct' ? 'border-good' : outcome ? 'border-bad' : 'border-line';
 
@@ -36,8 +38,10 @@ export const CardFace = memo(function CardFace({ card, verb }: { card: Card; ver
       </View>
       <View style={tw`grow justify-center`}>
         {showsPrompt && <Prompt verb={verb} question={question} />}
-        {showsAnswer && <Answer verb={verb} />}
-        {outcome === 'wrong' && <WrongPicks card={card} verb={verb} />}
+        {showsAnswer && <Answer verb={verb} missed={misses.map(({ step }) => step.asks)} />}
+        {misses.slice(roomy ? 0 : -1).map((miss) => (
+          <WrongPick key={miss.step.asks} miss={miss} />
+        ))}
       </View>
     </ScrollView>
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { rightOption, shownText, type Question, type Step } from '@/domain/questions/question';
-import type { Card } from '@/domain/session/session';
+import { missesOn, type Card } from '@/domain/session/session';
 import type { Verb } from '@/domain/verbs/verb';
 import { useTheme } from '@/lib/theme';
 import { catalog } from '@/store/catalog';
@@ -16,22 +16,17 @@ function textsOf(optionId: string, { asks }: Step, format: Question['format']) {
   return asks === 'meaningBn' ? { bengali: text } : { arabic: text };
 }
 
-/** The step being asked; once answered, the last one missed, or else the last one. */
-function shownStep({ question: { steps }, picks, outcome }: Card, verb: Verb): number {
-  if (!outcome) return picks.length;
-  const missed = steps.map((step, place) => picks[place] !== rightOption(step, verb)).lastIndexOf(true);
-  return missed < 0 ? steps.length - 1 : missed;
-}
-
 export function Options({ card, verb, enabled }: { card: Card; verb: Verb; enabled: boolean }) {
   const { tw } = useTheme();
-  const place = shownStep(card, verb);
-  const step = card.question.steps[place] as Step;
+  const { steps } = card.question;
+  // Once answered, the card shows the last step that was missed.
+  const miss = card.outcome ? missesOn(card, verb).pop() : undefined;
+  const step = miss?.step ?? (steps[Math.min(card.picks.length, steps.length - 1)] as Step);
 
   function lookOf(optionId: string): OptionLook {
     if (!card.outcome) return 'open';
     if (optionId === rightOption(step, verb)) return 'right';
-    return optionId === card.picks[place] ? 'wrong' : 'dimmed';
+    return optionId === miss?.optionId ? 'wrong' : 'dimmed';
   }
 
   return (

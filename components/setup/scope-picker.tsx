@@ -21,7 +21,7 @@ export const ScopePicker = memo(function ScopePicker() {
   const offer = (id: string) => offered.find((each) => idOf(each.scope) === id);
   return (
     <>
-      <SectionHeading>{setup.source}</SectionHeading>
+      <SectionHeading first>{setup.source}</SectionHeading>
       <Choices
         label={setup.source}
         testID="scope"

@@ -16,19 +16,15 @@ export function SetupFooter() {
   const status = emptyCause ? strings.emptyPool[emptyCause] : strings.verbCount(verbs.length);
   return (
     <>
-      <Announcement text={status}>
-        <Words
-          variant="label"
-          color={emptyCause ? 'bad' : 'soft'}
-          testID="pool-status"
-          style={tw`text-center`}
-        >
+      <Announcement text={status} style={tw`flex-1`}>
+        <Words variant="label" color={emptyCause ? 'bad' : 'soft'} testID="pool-status">
           {status}
         </Words>
       </Announcement>
       <Button
         label={strings.setup.start}
         testID="setup-start"
+        style={tw`w-1/2`}
         disabled={emptyCause !== null}
         onPress={() => start(verbs, mode)}
       />

@@ -12,7 +12,7 @@ interface Props {
   onClose: () => void;
 }
 
-const SNAP_POINTS = ['92%'];
+const SNAP_POINTS = ['94%'];
 const SLIDE = { duration: 180 };
 
 /** Open from the moment it is mounted. Only the children scroll. */
@@ -37,7 +37,12 @@ export function Sheet({ header, children, footer, onClose }: Props) {
       >
         {header}
         <BottomSheetScrollView contentContainerStyle={tw`px-5 pb-4`}>{children}</BottomSheetScrollView>
-        <View style={[tw`px-5 pt-3 gap-2 border-t border-line`, { paddingBottom: bottom + 12 }]}>
+        <View
+          style={[
+            tw`px-5 pt-3 flex-row items-center gap-3 border-t border-line`,
+            { paddingBottom: bottom + 12 },
+          ]}
+        >
           {footer}
         </View>
       </BottomSheet>
@@ -48,5 +53,5 @@ export function Sheet({ header, children, footer, onClose }: Props) {
 /** The library's own handle calls itself a slider, which a screen reader cannot work. */
 function Handle() {
   const { tw } = useTheme();
-  return <View style={tw`self-center w-10 h-1 mt-3 rounded-full bg-edge`} />;
+  return <View style={tw`self-center w-10 h-1 mt-2 -mb-1 rounded-full bg-edge`} />;
 }

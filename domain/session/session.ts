@@ -1,7 +1,8 @@
 import { differenceInHours } from 'date-fns/differenceInHours';
-import type { Question } from '../questions/question';
+import { rightOption, type Question, type Step } from '../questions/question';
 import type { Outcome, VerbProgress } from '../review/progress';
 import type { Format, Mode } from '../settings/settings';
+import type { Verb } from '../verbs/verb';
 
 export const SESSION_STATES = ['active', 'finished', 'abandoned'] as const;
 
@@ -46,3 +47,14 @@ export const remainingIn = (session: Session): number => session.queue.length - 
 
 export const isResumable = (session: Session | null, now: Date): session is Session =>
   session?.state === 'active' && differenceInHours(now, new Date(session.startedAt)) < RESUME_HOURS;
+
+export interface Miss {
+  step: Step;
+  optionId: string;
+}
+
+export const missesOn = ({ question, picks }: Card, verb: Verb): Miss[] =>
+  question.steps.flatMap((step, place) => {
+    const optionId = picks[place];
+    return optionId && optionId !== rightOption(step, verb) ? [{ step, optionId }] : [];
+  });

@@ -1,10 +1,9 @@
 import { inSessionOrder } from '../pool/pool';
-import { rightOption } from '../questions/question';
 import { seededRandom } from '../random/random';
 import type { Outcome, VerbProgress } from '../review/progress';
 import type { Verb } from '../verbs/verb';
 import { dealCard, type Deck } from './deal';
-import { indexOf, resultLetter, type Card, type Session } from './session';
+import { indexOf, missesOn, resultLetter, type Card, type Session } from './session';
 
 const CARDS_BEFORE_REPEAT = 3;
 const CARDS_BETWEEN_PAUSES = 20;
@@ -23,11 +22,9 @@ export function startSession(plan: Pick<Session, 'id' | 'mode' | 'format'>, deck
 }
 
 /** Null while the card still has a step to pick. */
-export function outcomeOfPicks({ question, picks }: Card, verb: Verb): Outcome | null {
-  if (picks.length < question.steps.length) return null;
-  return question.steps.every((step, place) => picks[place] === rightOption(step, verb))
-    ? 'correct'
-    : 'wrong';
+export function outcomeOfPicks(card: Card, verb: Verb): Outcome | null {
+  if (card.picks.length < card.question.steps.length) return null;
+  return missesOn(card, verb).length > 0 ? 'wrong' : 'correct';
 }
 
 export function withAnswer(session: Session, outcome: Outcome, progressBefore: VerbProgress): Session {

@@ -1,0 +1,29 @@
+import { Words } from '@/components/ui/words';
+import type { Miss } from '@/domain/session/session';
+import { withPreposition } from '@/domain/verbs/verb';
+import { useStrings } from '@/hooks/use-strings';
+import type { Strings } from '@/lib/strings';
+import { useTheme } from '@/lib/theme';
+import { catalog } from '@/store/catalog';
+
+function explain({ step: { asks }, optionId }: Miss, { session, forms }: Strings): string {
+  if (asks === 'baab') {
+    const { labelBn, arabicPattern } = catalog().baab(optionId);
+    return session.pickedBaab(labelBn, arabicPattern);
+  }
+  const other = catalog().verb(optionId);
+  if (asks === 'meaningBn') return session.pickedMeaning(withPreposition(other));
+  if (asks === 'maadi') return session.pickedMaadi(withPreposition(other), other.meaningBn);
+  return session.pickedForm(other[asks], forms[asks], other.maadi);
+}
+
+/** One line on what a wrong pick really is. */
+export function WrongPick({ miss }: { miss: Miss }) {
+  const { tw } = useTheme();
+  const strings = useStrings();
+  return (
+    <Words variant="detail" color="bad" testID="wrong-pick" style={tw`text-center -mb-1.5`}>
+      {explain(miss, strings)}
+    </Words>
+  );
+}
