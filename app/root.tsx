@@ -7,6 +7,7 @@ import { DialogHost } from '@/components/shell/dialog-host';
 import { ToastHost } from '@/components/shell/toast-host';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useLanguage, useStrings } from '@/hooks/use-strings';
+import { useTimer } from '@/hooks/use-timer';
 import { createTheme, ThemeContext } from '@/lib/theme';
 import { setPageLanguage } from '@/lib/web-page';
 import { useSettings } from '@/store/settings';
@@ -31,11 +32,7 @@ export function Root() {
       () => setStage('failed'),
     );
   }, []);
-  useEffect(() => {
-    if (stage !== 'ready') return;
-    const timer = setTimeout(afterFirstScreen, FIRST_SCREEN_MS);
-    return () => clearTimeout(timer);
-  }, [stage]);
+  useTimer(afterFirstScreen, FIRST_SCREEN_MS, stage === 'ready');
 
   return (
     <ThemeContext value={theme}>

@@ -1,6 +1,7 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import { buildSearchIndex, searchVerbs, type SearchIndex, type SearchResult } from '@/domain/search/search';
 import { catalog } from '@/store/catalog';
+import { useTimer } from './use-timer';
 
 let index: SearchIndex | undefined;
 
@@ -10,9 +11,6 @@ const searchIndex = () => (index ??= buildSearchIndex(catalog().verbs));
 const INDEX_DELAY_MS = 100;
 
 export function useSearch(query: string): SearchResult {
-  useEffect(() => {
-    const timer = setTimeout(searchIndex, INDEX_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  useTimer(searchIndex, INDEX_DELAY_MS);
   return useMemo(() => (query ? searchVerbs(searchIndex(), query) : { kind: 'empty' }), [query]);
 }

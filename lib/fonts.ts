@@ -6,11 +6,20 @@ import latinRegular from '@expo-google-fonts/nunito/500Medium/Nunito_500Medium.t
 import latinBold from '@expo-google-fonts/nunito/700Bold/Nunito_700Bold.ttf';
 import arabic from '@expo-google-fonts/scheherazade-new/400Regular/ScheherazadeNew_400Regular.ttf';
 
-const FILES = { latinRegular, latinBold, bengaliRegular, bengaliBold, arabic };
+const FILES = {
+  latin: latinRegular,
+  'latin-bold': latinBold,
+  bn: bengaliRegular,
+  'bn-bold': bengaliBold,
+  ar: arabic,
+};
 
 const onWeb = Platform.OS === 'web';
 
-export const fontFamily = (font: keyof typeof FILES): string => (onWeb ? `${font}, sans-serif` : font);
+/** For the classes `font-latin`, `font-bn-bold` and so on. */
+export const FONT_FAMILIES = Object.fromEntries(
+  Object.keys(FILES).map((font) => [font, onWeb ? `${font}, sans-serif` : font]),
+);
 
 /** A browser swaps each font in as it arrives, so only a phone has to wait for them. */
 export function loadFonts(): Promise<void> {

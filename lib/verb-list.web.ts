@@ -1,8 +1,7 @@
 import type { VerbList } from '@/domain/verbs/verb';
 import { BASE_PATH } from './base-path';
 
-/** A file beside the page, not part of the script, so that the two download side by side. */
-export async function loadVerbList(): Promise<VerbList> {
-  const response = await fetch(`${BASE_PATH}/verbs.json`);
-  return (await response.json()) as VerbList;
-}
+/** A file beside the page, asked for as this module loads, so that it downloads while the rest of the script runs. */
+const download = fetch(`${BASE_PATH}/verbs.json`);
+
+export const loadVerbList = async (): Promise<VerbList> => (await download).json();

@@ -8,7 +8,6 @@
     <meta name="theme-color" content="#0C0E0D" media="(prefers-color-scheme: dark)" />
     <meta name="google" content="notranslate" />
     <title>%WEB_TITLE%</title>
-    <link rel="preload" href="/verbs.json" as="fetch" crossorigin />
     <link rel="manifest" href="/manifest.json" />
     <link rel="icon" href="/icon-192.png" />
     <link rel="apple-touch-icon" href="/icon-192.png" />

@@ -63,12 +63,24 @@ export const toggleAnswerShown = whileActive((session) => {
   save(putSession({ ...session, card: { ...session.card, revealed: !session.card.revealed } }));
 });
 
-export const nextCard = whileActive((session) => {
-  if (!session.card.outcome) return;
+/** The session after each answered card, worked out at most once. */
+const followers = new WeakMap<Session, Session>();
+
+function followerOf(session: Session): Session {
   const pool = pools.get(session.queue) ?? poolOf(catalog(), session.queue);
-  const moved = advance(session, { ...deckWithoutPool(), pool });
-  pools.set(moved.queue, pool);
-  save(putSession(moved));
+  const follower = followers.get(session) ?? advance(session, { ...deckWithoutPool(), pool });
+  pools.set(follower.queue, pool);
+  followers.set(session, follower);
+  return follower;
+}
+
+/** Deals the next card while the learner reads the feedback, so that "Next" only has to draw it. */
+export const prepareNextCard = whileActive((session) => {
+  if (session.card.outcome) followerOf(session);
+});
+
+export const nextCard = whileActive((session) => {
+  if (session.card.outcome) save(putSession(followerOf(session)));
 });
 
 export const undoAnswer = whileActive((session) => {

@@ -26,12 +26,11 @@ export const deckWithoutPool = (): Omit<Deck, 'pool'> => ({
 export function receiveSession(sessionTable: Table, queueTable: Table): void {
   const rest = sessionTable.get(RECORD_NAME) as StoredSession | undefined;
   const stored = queueTable.get(RECORD_NAME) as StoredQueue | undefined;
-  const belongTogether = rest && stored?.id === rest.id && rest.results.length <= stored.queue.length;
-  storedQueue = stored?.queue;
+  const queue = stored?.verbIds.split(' ').filter(Boolean);
+  const belongTogether = rest && queue && stored?.id === rest.id && rest.results.length <= queue.length;
+  storedQueue = queue;
   useSession.setState({
-    session: belongTogether
-      ? restoreSession({ ...rest, queue: stored.queue }, deckWithoutPool(), new Date())
-      : null,
+    session: belongTogether ? restoreSession({ ...rest, queue }, deckWithoutPool(), new Date()) : null,
   });
 }
 
@@ -40,6 +39,7 @@ export function putSession(session: Session | null): Change[] {
   const queueChanged = !session || session.queue !== storedQueue;
   storedQueue = session?.queue;
   const sessionChange: Change = [SESSION_KEY, RECORD_NAME, session && { ...session, queue: undefined }];
-  const queueChange: Change = [QUEUE_KEY, RECORD_NAME, session && { id: session.id, queue: session.queue }];
-  return queueChanged ? [queueChange, sessionChange] : [sessionChange];
+  if (!queueChanged) return [sessionChange];
+  const queue: StoredQueue | null = session && { id: session.id, verbIds: session.queue.join(' ') };
+  return [[QUEUE_KEY, RECORD_NAME, queue], sessionChange];
 }

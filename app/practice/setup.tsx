@@ -27,7 +27,7 @@ export function SetupScreen() {
   return (
     <View role="main" style={tw`flex-1 bg-[#000000A0]`}>
       <Pressable aria-hidden tabIndex={-1} onPress={close} style={tw`absolute inset-0`} />
-      <View style={[tw`flex-1 w-full max-w-column self-center`, { pointerEvents: 'box-none' }]}>
+      <View style={tw`flex-1 w-full max-w-column self-center pointer-events-box-none`}>
         {parts && (
           <parts.Sheet
             onClose={close}

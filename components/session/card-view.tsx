@@ -1,17 +1,18 @@
-import { useEffect } from 'react';
 import { View } from 'react-native';
 import { indexOf, type Session } from '@/domain/session/session';
 import { useSettled } from '@/hooks/use-settled';
 import { useCardShortcuts } from '@/hooks/use-card-shortcuts';
+import { useTimer } from '@/hooks/use-timer';
 import { useTheme } from '@/lib/theme';
 import { catalog } from '@/store/catalog';
 import { useDialog } from '@/store/dialog';
-import { nextCard } from '@/store/practice';
+import { nextCard, prepareNextCard } from '@/store/practice';
 import { CardFace } from './card-face';
 import { Options } from './options';
 import { SelfRating } from './self-rating';
 import { Verdict } from './verdict';
 
+const FEEDBACK_PAINT_MS = 100;
 const CORRECT_SHOWN_MS = 550;
 
 export function CardView({ session }: { session: Session }) {
@@ -23,12 +24,8 @@ export function CardView({ session }: { session: Session }) {
   useCardShortcuts(card, takesAnswer);
 
   const dialogOpen = useDialog(({ request }) => request !== null);
-  const movesOn = card.outcome === 'correct' && !dialogOpen;
-  useEffect(() => {
-    if (!movesOn) return;
-    const timer = setTimeout(nextCard, CORRECT_SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [movesOn]);
+  useTimer(prepareNextCard, FEEDBACK_PAINT_MS, card.outcome);
+  useTimer(nextCard, CORRECT_SHOWN_MS, card.outcome === 'correct' && !dialogOpen);
 
   return (
     <View style={tw`flex-1 px-5`}>

@@ -22,10 +22,7 @@ const BaabToggle = memo(function BaabToggle({ baab, count }: { baab: Baab; count
       aria-checked={on}
       testID={`baab-${baab.id}`}
       onPress={() => toggleBaab(baab.id)}
-      style={tw.style(
-        'grow basis-2/5 min-h-14 px-2 py-1 flex-row items-center gap-1.5 rounded-2xl border',
-        on ? 'bg-goodtint border-good' : 'bg-card border-line',
-      )}
+      style={tw`grow basis-2/5 min-h-14 px-2 py-1 flex-row items-center gap-1.5 rounded-2xl border ${on ? 'bg-goodtint border-good' : 'bg-card border-line'}`}
     >
       <Icon name={on ? 'checkbox' : 'square-outline'} size={20} color={on ? 'good' : 'soft'} />
       <View style={tw`flex-1`}>

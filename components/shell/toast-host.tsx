@@ -1,8 +1,8 @@
-import { useEffect } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Announcement } from '@/components/ui/announcement';
 import { Words } from '@/components/ui/words';
 import { useStrings } from '@/hooks/use-strings';
+import { useTimer } from '@/hooks/use-timer';
 import { useTheme } from '@/lib/theme';
 import { hideToast, useNotices } from '@/store/notices';
 
@@ -15,16 +15,12 @@ export function ToastHost() {
   const toast = useNotices((state) => state.toast);
   const text = toast ? toasts[toast.message] : '';
 
-  useEffect(() => {
-    if (!toast) return;
-    const timer = setTimeout(hideToast, SHOWN_MS);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  useTimer(hideToast, SHOWN_MS, toast);
 
   return (
     <Announcement
       text={text}
-      style={{ ...tw`absolute inset-x-5 items-center`, top: top + 56, pointerEvents: 'none' }}
+      style={[tw`absolute inset-x-5 items-center pointer-events-none`, { top: top + 56 }]}
     >
       {toast && (
         <Words

@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, Platform, View, type ViewStyle } from 'react-native';
+import { AccessibilityInfo, Platform, View, type StyleProp, type ViewStyle } from 'react-native';
 
 interface Props {
   /** What the children say, for iOS, which has no live regions. */
   text: string;
   children: ReactNode;
-  style?: ViewStyle;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Has a screen reader speak its contents when they change. It must be mounted before they do. */

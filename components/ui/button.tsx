@@ -46,13 +46,11 @@ export function Button({
     <Tappable
       {...props}
       disabled={props.disabled || held}
-      style={tw.style(
-        'flex-row items-center justify-center gap-2 rounded-full',
-        SIZES[size].box,
-        box,
-        props.disabled && 'opacity-45',
+      style={[
+        tw`flex-row items-center justify-center gap-2 rounded-full ${SIZES[size].box} ${box}`,
+        props.disabled && tw`opacity-45`,
         style,
-      )}
+      ]}
     >
       {icon && <Icon name={icon} size={18} color={text} />}
       <Words variant={SIZES[size].text} color={text} style={tw`shrink text-center`}>
@@ -75,7 +73,7 @@ export function IconButton({ icon, label, color, filled, ...props }: IconButtonP
     <Tappable
       {...props}
       aria-label={label}
-      style={tw.style('w-11 h-11 items-center justify-center rounded-full', filled && 'bg-muted')}
+      style={tw`w-11 h-11 items-center justify-center rounded-full ${filled ? 'bg-muted' : ''}`}
     >
       <Icon name={icon} color={color} />
     </Tappable>

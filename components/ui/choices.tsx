@@ -33,10 +33,7 @@ export function Choices<Value extends string>({
           aria-checked={value === chosen}
           testID={`${testID}-${value}`}
           onPress={() => onChoose(value)}
-          style={tw.style(
-            'min-h-11 min-w-11 px-3 items-center justify-center rounded-full border',
-            value === chosen ? 'bg-leaf border-leaf' : 'bg-card border-line',
-          )}
+          style={tw`min-h-11 min-w-11 px-3 items-center justify-center rounded-full border ${value === chosen ? 'bg-leaf border-leaf' : 'bg-card border-line'}`}
         >
           <Words variant="label" color={value === chosen ? 'snow' : 'ink'}>
             {nameOf(value)}

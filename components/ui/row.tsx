@@ -20,7 +20,7 @@ export function Row({ label, children }: { label: string; children: ReactNode })
 export function SectionHeading({ children, first }: { children: string; first?: boolean }) {
   const { tw } = useTheme();
   return (
-    <Words role="heading" variant="label" color="soft" style={tw.style('mb-1.5', !first && 'mt-4')}>
+    <Words role="heading" variant="label" color="soft" style={tw`mb-1.5 ${!first ? 'mt-4' : ''}`}>
       {children}
     </Words>
   );

@@ -20,7 +20,7 @@ export function Sheet({ header, children, footer, onClose }: Props) {
   const { tw } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <GestureHandlerRootView style={{ flex: 1, pointerEvents: 'box-none' }}>
+    <GestureHandlerRootView style={tw`flex-1 pointer-events-box-none`}>
       <BottomSheet
         snapPoints={SNAP_POINTS}
         animationConfigs={SLIDE}

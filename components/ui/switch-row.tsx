@@ -23,7 +23,7 @@ export function SwitchRow({ label, on, onChange, testID }: Props) {
       style={tw`${ROW_STYLE}`}
     >
       <Words style={tw`flex-1`}>{label}</Words>
-      <View style={tw.style('w-12 p-1 rounded-full', on ? 'bg-leaf items-end' : 'bg-edge')}>
+      <View style={tw`w-12 p-1 rounded-full ${on ? 'bg-leaf items-end' : 'bg-edge'}`}>
         <View style={tw`w-5 h-5 rounded-full bg-snow`} />
       </View>
     </Tappable>

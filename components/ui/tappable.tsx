@@ -1,7 +1,8 @@
-import { Pressable, type PressableProps, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { useTheme } from '@/lib/theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
-  style?: ViewStyle;
+  style?: StyleProp<ViewStyle>;
   onPress: () => void;
 }
 
@@ -15,13 +16,14 @@ const pressOnSpace = (onPress: () => void) => ({
 });
 
 export function Tappable({ style, role = 'button', onPress, ...props }: TappableProps) {
+  const { tw } = useTheme();
   return (
     <Pressable
       {...props}
       {...(role !== 'button' && pressOnSpace(onPress))}
       role={role}
       onPress={() => onPress()}
-      style={({ pressed }) => (pressed ? { ...style, opacity: 0.65 } : style)}
+      style={({ pressed }) => [style, pressed && tw`opacity-65`]}
     />
   );
 }

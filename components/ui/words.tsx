@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { Text, type TextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '@/constants/colors';
 import { ARABIC_LINE_HEIGHT, TEXT_LINE_HEIGHT, type ArabicSizes } from '@/constants/sizes';
-import { fontFamily } from '@/lib/fonts';
 import { scriptRuns, type Script } from '@/lib/script-runs';
 import { useTheme } from '@/lib/theme';
 
@@ -17,12 +16,6 @@ const VARIANTS = {
   tag: { size: 12, bold: true },
   caption: { size: 12, bold: false },
 };
-
-const FONTS = {
-  latin: ['latinRegular', 'latinBold'],
-  bn: ['bengaliRegular', 'bengaliBold'],
-  ar: ['arabic', 'arabic'],
-} as const;
 
 /** `lang` is for browsers, and `accessibilityLanguage` for VoiceOver. */
 const spokenAs = (script: Script) =>
@@ -42,29 +35,29 @@ export const Words = memo(function Words({
   style,
   ...props
 }: SharedProps & { variant?: keyof typeof VARIANTS }) {
-  const { colors, arabicSizes } = useTheme();
+  const { tw, arabicSizes } = useTheme();
   const { size, bold } = VARIANTS[variant];
   const runs = scriptRuns(children);
   const hasArabic = runs.some(({ script }) => script === 'ar');
   const only = runs.length === 1 && !hasArabic ? runs[0]?.script : undefined;
-  const fontOf = (script: Script) => ({
-    fontFamily: fontFamily(FONTS[script][bold ? 1 : 0]),
-    fontSize: script === 'ar' ? arabicSizes.small : size,
-  });
+  const fontOf = (script: Script) =>
+    script === 'ar'
+      ? `font-ar text-[${arabicSizes.small}px]`
+      : `font-${script}${bold ? '-bold' : ''} text-[${size}px]`;
   const lineHeight = hasArabic ? arabicSizes.small * ARABIC_LINE_HEIGHT : size * TEXT_LINE_HEIGHT;
 
   return (
     <Text
       {...props}
       {...spokenAs(only ?? 'latin')}
-      style={{ ...fontOf(only ?? 'latin'), lineHeight, color: colors[color], ...style }}
+      style={[tw`${fontOf(only ?? 'latin')} leading-[${lineHeight}px] text-${color}`, style]}
     >
       {/* The mark keeps a sentence that opens with an Arabic word running left to right. */}
       {hasArabic && '\u200e'}
       {only
         ? children
         : runs.map(({ script, text }, place) => (
-            <Text key={place} {...spokenAs(script)} style={fontOf(script)}>
+            <Text key={place} {...spokenAs(script)} style={tw`${fontOf(script)}`}>
               {text}
             </Text>
           ))}
@@ -72,29 +65,23 @@ export const Words = memo(function Words({
   );
 });
 
-/** An Arabic form by itself, at the learner's font size. */
+/** An Arabic form by itself, at the learner's font size. Padded, since Android clips glyphs at a line's edge. */
 export const Arabic = memo(function Arabic({
   size = 'medium',
   color = 'ink',
   style,
   ...props
 }: SharedProps & { size?: keyof ArabicSizes }) {
-  const { colors, arabicSizes } = useTheme();
+  const { tw, arabicSizes } = useTheme();
   const fontSize = arabicSizes[size];
   return (
     <Text
       {...props}
       {...spokenAs('ar')}
-      style={{
-        fontFamily: fontFamily('arabic'),
-        fontSize,
-        lineHeight: fontSize * ARABIC_LINE_HEIGHT,
-        color: colors[color],
-        writingDirection: 'rtl',
-        // Android clips a glyph that overhangs the line's edge.
-        paddingHorizontal: 4,
-        ...style,
-      }}
+      style={[
+        tw`px-1 font-ar text-[${fontSize}px] leading-[${fontSize * ARABIC_LINE_HEIGHT}px] text-${color}`,
+        style,
+      ]}
     />
   );
 });

@@ -14,13 +14,18 @@ interface Props<Item> extends FlatListProps<Item> {
  */
 export function LongList<Item>({ view, ...props }: Props<Item>) {
   const list = useRef<FlatList<Item>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  const scrolled = useRef(false);
+  useEffect(() => {
+    // Scrolling forces a layout, so it is not done to a list that is already at its top.
+    if (scrolled.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [view]);
   return (
     <FlatList
       ref={list}
       keyExtractor={byPlace}
-      initialNumToRender={8}
-      maxToRenderPerBatch={6}
+      onScroll={({ nativeEvent }) => (scrolled.current = nativeEvent.contentOffset.y > 0)}
+      initialNumToRender={7}
+      maxToRenderPerBatch={4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       {...props}

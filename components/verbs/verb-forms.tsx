@@ -13,7 +13,7 @@ export function VerbForms({ verb }: { verb: Verb }) {
       {FORMS.map((form, place) => {
         const rare = verb.rareCommand && (form === 'amr' || form === 'nahi');
         return (
-          <View key={form} style={tw.style('flex-row items-center', place > 0 && 'border-t border-line')}>
+          <View key={form} style={tw`flex-row items-center ${place > 0 ? 'border-t border-line' : ''}`}>
             <Words variant="detail" color="soft" style={tw`flex-1`}>
               {rare ? `${strings.forms[form]} (${strings.verb.rareCommand})` : strings.forms[form]}
             </Words>

@@ -92,7 +92,8 @@ const card = shape({
 });
 
 export type StoredSession = Omit<Session, 'queue'>;
-export type StoredQueue = Pick<Session, 'id' | 'queue'>;
+/** The verb ids are joined by spaces: one long string is written far faster than thousands of short ones. */
+export type StoredQueue = { id: number; verbIds: string };
 
 const storedSession = shape({
   id: count,
@@ -106,7 +107,7 @@ const storedSession = shape({
   lastAnswer: orNull(shape({ card, progressBefore: shape(PROGRESS_FIELDS), comesBack: flag })),
 } satisfies Record<keyof StoredSession, Check>);
 
-const storedQueue = shape({ id: count, queue: listOf(text) });
+const storedQueue = shape({ id: count, verbIds: text });
 
 export function checkFor(key: string): RecordCheck {
   // A setting that a later version added is not damage.

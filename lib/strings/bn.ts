@@ -1,5 +1,4 @@
-import { format } from 'date-fns/format';
-import { bn as locale } from 'date-fns/locale/bn';
+import { lightFormat } from 'date-fns/lightFormat';
 import type { Strings } from './en';
 
 const digits = (value: number | string) =>
@@ -8,7 +7,7 @@ const digits = (value: number | string) =>
 export const bn: Strings = {
   appName: 'আরবি ক্রিয়া অনুশীলন',
   digits,
-  date: (date) => digits(format(date, 'd MMMM yyyy', { locale })),
+  date: (date) => digits(lightFormat(date, 'dd/MM/yyyy')),
   verbCount: (count) => `${digits(count)}টি ক্রিয়া`,
   mistakeCount: (count) => `${digits(count)}টি ভুল`,
   back: 'ফিরে যান',

@@ -1,4 +1,4 @@
-import { format } from 'date-fns/format';
+import { lightFormat } from 'date-fns/lightFormat';
 import type { Book } from '@/domain/verbs/verb';
 
 const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -6,7 +6,7 @@ const counted = (count: number, noun: string) => `${count} ${noun}${count === 1 
 export const en = {
   appName: 'Arabic Verb Practice',
   digits: (value: number | string) => String(value),
-  date: (date: Date) => format(date, 'd MMM yyyy'),
+  date: (date: Date) => lightFormat(date, 'dd/MM/yyyy'),
   verbCount: (count: number) => counted(count, 'verb'),
   mistakeCount: (count: number) => counted(count, 'mistake'),
   back: 'Back',

@@ -1,0 +1,33 @@
+import { Platform, StyleSheet } from 'react-native';
+import type { Style } from 'twrnc';
+import { create } from 'twrnc/create';
+import type { Palette } from '@/constants/colors';
+import { COLUMN_WIDTH, RADII } from '@/constants/sizes';
+import { FONT_FAMILIES } from './fonts';
+
+/** Tailwind classes, with the palette's names as colours: tw`bg-card border-line`. */
+export type Styler = (classes: TemplateStringsArray, ...values: (string | number)[]) => Style;
+
+export function createStyler(colors: Palette): Styler {
+  const theme = {
+    colors,
+    fontFamily: FONT_FAMILIES,
+    borderRadius: RADII,
+    borderWidth: { DEFAULT: '1px', 2: '2px' },
+    maxWidth: { column: `${COLUMN_WIDTH}px` },
+  };
+  // Resolving Tailwind's default theme, of which nothing is used, would slow the launch.
+  const config = { presets: [], theme };
+  const tailwind = create(config, Platform.OS, Platform.constants?.reactNativeVersion);
+  const styles = new Map<string, Style>();
+
+  return (parts, ...values) => {
+    const classes = values.length > 0 ? String.raw(parts, ...values) : (parts[0] ?? '');
+    const known = styles.get(classes);
+    if (known) return known;
+    // On the web a registered style becomes a CSS class, which is far cheaper to draw than an inline one.
+    const { style } = StyleSheet.create({ style: tailwind.style(classes) });
+    styles.set(classes, style);
+    return style;
+  };
+}
