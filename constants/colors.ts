@@ -6,6 +6,7 @@ const brand = {
   snow: '#FFFFFF',
   mint: '#E4F7E6',
   coal: '#171A17',
+  scrim: '#000000A0',
 };
 
 const light = {

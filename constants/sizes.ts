@@ -11,5 +11,3 @@ export const ARABIC_LINE_HEIGHT = 2;
 export const TEXT_LINE_HEIGHT = 1.5;
 
 export const COLUMN_WIDTH = 640;
-
-export const RADII = { xl: '12px', '2xl': '16px', '3xl': '24px', full: '999px' };

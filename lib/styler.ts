@@ -2,23 +2,15 @@ import { Platform, StyleSheet } from 'react-native';
 import type { Style } from 'twrnc';
 import { create } from 'twrnc/create';
 import type { Palette } from '@/constants/colors';
-import { COLUMN_WIDTH, RADII } from '@/constants/sizes';
+import { COLUMN_WIDTH } from '@/constants/sizes';
 import { FONT_FAMILIES } from './fonts';
 
 /** Tailwind classes, with the palette's names as colours: tw`bg-card border-line`. */
 export type Styler = (classes: TemplateStringsArray, ...values: (string | number)[]) => Style;
 
 export function createStyler(colors: Palette): Styler {
-  const theme = {
-    colors,
-    fontFamily: FONT_FAMILIES,
-    borderRadius: RADII,
-    borderWidth: { DEFAULT: '1px', 2: '2px' },
-    maxWidth: { column: `${COLUMN_WIDTH}px` },
-  };
-  // Resolving Tailwind's default theme, of which nothing is used, would slow the launch.
-  const config = { presets: [], theme };
-  const tailwind = create(config, Platform.OS, Platform.constants?.reactNativeVersion);
+  const theme = { colors, fontFamily: FONT_FAMILIES, maxWidth: { column: `${COLUMN_WIDTH}px` } };
+  const tailwind = create({ theme }, Platform.OS, Platform.constants?.reactNativeVersion);
   const styles = new Map<string, Style>();
 
   return (parts, ...values) => {

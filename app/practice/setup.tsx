@@ -25,7 +25,7 @@ export function SetupScreen() {
   });
 
   return (
-    <View role="main" style={tw`flex-1 bg-[#000000A0]`}>
+    <View role="main" style={tw`flex-1 bg-scrim`}>
       <Pressable aria-hidden tabIndex={-1} onPress={close} style={tw`absolute inset-0`} />
       <View style={tw`flex-1 w-full max-w-column self-center pointer-events-box-none`}>
         {parts && (

@@ -1,32 +1,39 @@
 import { View } from 'react-native';
 import { Arabic, Words } from '@/components/ui/words';
-import { FORMS, withPreposition, type Verb } from '@/domain/verbs/verb';
+import { withPreposition, type Form, type Verb } from '@/domain/verbs/verb';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/lib/theme';
+
+/** The second row has room for its names beside the forms, which saves a line on a small phone. */
+const ROWS: { forms: Form[]; row: string; cell: string }[] = [
+  { forms: ['maadi', 'mudari', 'masdar'], row: '', cell: '' },
+  { forms: ['amr', 'nahi'], row: 'border-t border-line', cell: 'flex-row-reverse gap-1' },
+];
 
 /** The meaning and the five forms, right to left in the order in which they are recited. */
 export function Answer({ verb, missed }: { verb: Verb; missed: string[] }) {
   const { tw } = useTheme();
-  const { forms } = useStrings();
+  const strings = useStrings();
   return (
     <View testID="answer">
       <Words variant="strong" color="good" style={tw`text-center`}>
         {verb.meaningBn}
       </Words>
-      <View style={tw`flex-row-reverse flex-wrap justify-center`}>
-        {FORMS.map((form) => (
-          <View key={form} style={tw`min-w-[33%] items-center`}>
-            <Arabic size="small">{form === 'maadi' ? withPreposition(verb) : verb[form]}</Arabic>
-            <Words
-              variant={missed.includes(form) ? 'tag' : 'caption'}
-              color={missed.includes(form) ? 'bad' : 'soft'}
-              style={tw`-mb-1.5`}
-            >
-              {forms[form]}
-            </Words>
-          </View>
-        ))}
-      </View>
+      {ROWS.map(({ forms, row, cell }) => (
+        <View key={row} style={tw`flex-row-reverse flex-wrap justify-around ${row}`}>
+          {forms.map((form) => (
+            <View key={form} style={tw`items-center ${cell}`}>
+              <Words
+                variant={missed.includes(form) ? 'tag' : 'caption'}
+                color={missed.includes(form) ? 'bad' : 'soft'}
+              >
+                {strings.forms[form]}
+              </Words>
+              <Arabic size="small">{form === 'maadi' ? withPreposition(verb) : verb[form]}</Arabic>
+            </View>
+          ))}
+        </View>
+      ))}
     </View>
   );
 }

@@ -17,7 +17,7 @@ function Dialog({ title, body, actions }: DialogRequest) {
   const settled = useSettled();
   return (
     <Modal transparent statusBarTranslucent aria-label={title} onRequestClose={closeDialog}>
-      <ScrollView style={tw`bg-[#000000A0]`} contentContainerStyle={tw`grow items-center justify-center p-5`}>
+      <ScrollView style={tw`bg-scrim`} contentContainerStyle={tw`grow items-center justify-center p-5`}>
         <View style={tw`w-full max-w-96 p-5 gap-2 rounded-3xl bg-card border border-line`}>
           <Words role="heading" variant="heading">
             {title}

@@ -4,7 +4,7 @@ import { useTheme } from '@/lib/theme';
 import { Words } from './words';
 
 export const ROW_STYLE =
-  'min-h-14 py-2 flex-row flex-wrap items-center justify-between gap-x-3 border-b border-line';
+  'min-h-14 py-2 flex-row flex-wrap content-center items-center justify-between gap-x-3 border-b border-line';
 
 /** A plain divided row: a label, and its value or control. */
 export function Row({ label, children }: { label: string; children: ReactNode }) {

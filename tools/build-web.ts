@@ -32,6 +32,8 @@ async function build() {
     globPatterns: ['index.html', '**/*.{js,json,ttf,png}'],
     // Workbox would skip the fonts, which land under assets/node_modules.
     globIgnores: [],
+    // These have a hash in their names, so the copies that the page has just fetched will do.
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
     maximumFileSizeToCacheInBytes: 4_000_000,
     swDest: inOutput('sw.js'),
     navigateFallback: 'index.html',
