@@ -1,17 +1,17 @@
 import { FontDisplay, loadAsync } from 'expo-font';
 import { Platform } from 'react-native';
-import bengaliRegular from '@expo-google-fonts/noto-sans-bengali/400Regular/NotoSansBengali_400Regular.ttf';
-import bengaliBold from '@expo-google-fonts/noto-sans-bengali/700Bold/NotoSansBengali_700Bold.ttf';
-import latinRegular from '@expo-google-fonts/nunito/500Medium/Nunito_500Medium.ttf';
-import latinBold from '@expo-google-fonts/nunito/700Bold/Nunito_700Bold.ttf';
-import arabic from '@expo-google-fonts/scheherazade-new/400Regular/ScheherazadeNew_400Regular.ttf';
+import { NotoSansBengali_400Regular } from '@expo-google-fonts/noto-sans-bengali/400Regular';
+import { NotoSansBengali_700Bold } from '@expo-google-fonts/noto-sans-bengali/700Bold';
+import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { ScheherazadeNew_400Regular } from '@expo-google-fonts/scheherazade-new/400Regular';
 
 const FILES = {
-  latin: latinRegular,
-  'latin-bold': latinBold,
-  bn: bengaliRegular,
-  'bn-bold': bengaliBold,
-  ar: arabic,
+  latin: Nunito_500Medium,
+  'latin-bold': Nunito_700Bold,
+  bn: NotoSansBengali_400Regular,
+  'bn-bold': NotoSansBengali_700Bold,
+  ar: ScheherazadeNew_400Regular,
 };
 
 const onWeb = Platform.OS === 'web';

@@ -1,20 +1,7 @@
-declare module '*.ttf' {
-  const asset: number;
-  export default asset;
-}
-
 declare module 'react-native-progress/Bar' {
   export { Bar as default } from 'react-native-progress';
 }
 
 declare module 'react-native-progress/Circle' {
   export { Circle as default } from 'react-native-progress';
-}
-
-declare module 'subset-font' {
-  export default function subsetFont(
-    font: Buffer,
-    text: string,
-    options: { targetFormat: 'sfnt' },
-  ): Promise<Buffer>;
 }

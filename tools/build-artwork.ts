@@ -1,22 +1,8 @@
-import { readFileSync, writeFileSync } from 'node:fs';
-import allGlyphs from '@expo/vector-icons/build/vendor/react-native-vector-icons/glyphmaps/Ionicons.json';
-import subsetFont from 'subset-font';
+import { readFileSync } from 'node:fs';
 import { PALETTES } from '@/constants/colors';
-import { ICON_NAMES } from '@/constants/icons';
 import { launchChromium } from './chromium';
 
-const packaged = (file: string) => readFileSync(require.resolve(file));
-
-/** The whole of Ionicons is 390 kB, of which the app draws about thirty glyphs. */
-async function cutIconFont() {
-  const glyphs = Object.fromEntries(ICON_NAMES.map((name) => [name, allGlyphs[name]]));
-  const whole = packaged('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf');
-  const cut = await subsetFont(whole, String.fromCodePoint(...Object.values(glyphs)), {
-    targetFormat: 'sfnt',
-  });
-  writeFileSync('assets/fonts/icons.ttf', cut);
-  writeFileSync('assets/fonts/icons.json', `${JSON.stringify(glyphs, null, 2)}\n`);
-}
+const FONT_FILE = require.resolve('@expo-google-fonts/scheherazade-new/700Bold/ScheherazadeNew_700Bold.ttf');
 
 const { leaf, gold } = PALETTES.light;
 
@@ -30,9 +16,7 @@ const PICTURES = [
 
 /** The mark is فَعَلَ, the verb that names every pattern. */
 async function drawAppIcons() {
-  const font = packaged('@expo-google-fonts/scheherazade-new/700Bold/ScheherazadeNew_700Bold.ttf').toString(
-    'base64',
-  );
+  const font = readFileSync(FONT_FILE, 'base64');
   const browser = await launchChromium();
   for (const { file, size, scale, ground } of PICTURES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });
@@ -46,4 +30,4 @@ async function drawAppIcons() {
   await browser.close();
 }
 
-void cutIconFont().then(drawAppIcons);
+void drawAppIcons();

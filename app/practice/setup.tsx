@@ -48,7 +48,6 @@ export function SetupScreen() {
               values={FORMATS}
               names={strings.formats}
             />
-
             <BaabPicker />
           </parts.Sheet>
         )}

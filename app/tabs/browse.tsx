@@ -45,6 +45,7 @@ export function BrowseScreen() {
         />
         {grouping === 'form' && (
           <Choices
+            variant="segments"
             label={browse.form}
             testID="form"
             values={FORMS}

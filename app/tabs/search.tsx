@@ -55,6 +55,8 @@ export function SearchScreen() {
       </View>
       <LongList
         view={query}
+        // Every row drawn is drawn again at the next letter.
+        windowSize={2}
         data={result.kind === 'found' ? result.matches : []}
         renderItem={({ item: { verb, form } }) => (
           <VerbRow verb={verb} alsoForm={form === 'maadi' ? undefined : form} onOpen={openVerb} />

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Arabic, Words } from '@/components/ui/words';
 import { withPreposition, type Form, type Verb } from '@/domain/verbs/verb';
@@ -10,8 +11,14 @@ const ROWS: { forms: Form[]; row: string; cell: string }[] = [
   { forms: ['amr', 'nahi'], row: 'border-t border-line', cell: 'flex-row-reverse gap-1' },
 ];
 
+interface Props {
+  verb: Verb;
+  /** The names of the forms picked wrongly, joined. */
+  missed: string;
+}
+
 /** The meaning and the five forms, right to left in the order in which they are recited. */
-export function Answer({ verb, missed }: { verb: Verb; missed: string[] }) {
+export const Answer = memo(function Answer({ verb, missed }: Props) {
   const { tw } = useTheme();
   const strings = useStrings();
   return (
@@ -36,4 +43,4 @@ export function Answer({ verb, missed }: { verb: Verb; missed: string[] }) {
       ))}
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { Activity, memo } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Tag } from '@/components/ui/tag';
 import { Streak } from '@/components/verbs/streak';
@@ -22,6 +22,7 @@ export const CardFace = memo(function CardFace({ card, verb }: { card: Card; ver
   const roomy = height >= ROOMY_HEIGHT;
   const showsPrompt = !showsAnswer || selfRated || roomy;
   const misses = outcome ? missesOn(card, verb) : [];
+  const missedForms = question.format === 'formMatch' ? misses.map(({ step }) => step.asks).join() : '';
   const showsBaab = question.format !== 'baab' || outcome !== null;
   const border = outcome === 'correct' ? 'border-good' : outcome ? 'border-bad' : 'border-line';
 
@@ -30,15 +31,20 @@ export const CardFace = memo(function CardFace({ card, verb }: { card: Card; ver
       // Reachable by keyboard only when it may have something to scroll.
       tabIndex={showsAnswer ? 0 : undefined}
       style={tw`flex-1 rounded-3xl bg-card border ${border}`}
-      contentContainerStyle={tw`grow px-2 pt-2 pb-1.5`}
+      contentContainerStyle={tw`grow px-2 pt-2`}
     >
       <View style={tw`min-h-5.5 px-1 flex-row items-center justify-between`}>
         <View>{showsBaab && <Tag testID="card-baab">{catalog().baab(verb.baabId).labelBn}</Tag>}</View>
         <Streak verbId={verb.id} />
       </View>
       <View style={tw`grow justify-center`}>
-        {showsPrompt && <Prompt verb={verb} question={question} />}
-        {showsAnswer && <Answer verb={verb} missed={misses.map(({ step }) => step.asks)} />}
+        <Activity mode={showsPrompt ? 'visible' : 'hidden'}>
+          <Prompt verb={verb} question={question} />
+        </Activity>
+        {/* Built while the learner thinks, so that a wrong pick only has to uncover it. */}
+        <Activity mode={showsAnswer ? 'visible' : 'hidden'}>
+          {(showsAnswer || !selfRated) && <Answer verb={verb} missed={missedForms} />}
+        </Activity>
         {misses.slice(roomy ? 0 : -1).map((miss) => (
           <WrongPick key={miss.step.asks} miss={miss} />
         ))}

@@ -1,12 +1,12 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
-import Bar from 'react-native-progress/Bar';
 import { IconButton } from '@/components/ui/button';
 import { Words } from '@/components/ui/words';
 import { StarButton } from '@/components/verbs/star-button';
 import { useNavigate } from '@/hooks/use-navigate';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/lib/theme';
+import { SessionBar } from './session-bar';
 
 interface Props {
   remaining: number;
@@ -16,9 +16,11 @@ interface Props {
 }
 
 export const SessionHeader = memo(function SessionHeader({ remaining, total, verbId }: Props) {
-  const { tw, colors } = useTheme();
+  const { tw } = useTheme();
   const { session } = useStrings();
   const { navigation } = useNavigate();
+  // The bar is slow to draw, and can follow the feedback by a frame.
+  const progress = useDeferredValue(1 - remaining / total);
   return (
     <View style={tw`min-h-14 pl-4 pr-3 flex-row items-center gap-3`}>
       <IconButton filled icon="close" label={session.exit} testID="exit" onPress={navigation.goBack} />
@@ -26,15 +28,7 @@ export const SessionHeader = memo(function SessionHeader({ remaining, total, ver
         <Words variant="label" testID="remaining">
           {session.remaining(remaining, total)}
         </Words>
-        <Bar
-          progress={1 - remaining / total}
-          animated={false}
-          width={null}
-          height={8}
-          borderWidth={0}
-          color={colors.good}
-          unfilledColor={colors.line}
-        />
+        <SessionBar progress={progress} />
       </View>
       <View style={tw`w-11`}>{verbId && <StarButton verbId={verbId} testID="star" />}</View>
     </View>

@@ -22,7 +22,7 @@ export function WrongPick({ miss }: { miss: Miss }) {
   const { tw } = useTheme();
   const strings = useStrings();
   return (
-    <Words variant="detail" color="bad" testID="wrong-pick" style={tw`text-center -mb-1.5`}>
+    <Words variant="detail" color="bad" testID="wrong-pick" style={tw`text-center`}>
       {explain(miss, strings)}
     </Words>
   );

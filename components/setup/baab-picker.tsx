@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
@@ -40,6 +40,8 @@ export const BaabPicker = memo(function BaabPicker() {
   const { setup } = useStrings();
   const scope = useSettings((settings) => settings.scope);
   const groups = useMemo(() => groupByBaab(catalog().baabs, verbsInScope(catalog(), scope)), [scope]);
+  // The first row is all that a phone shows as the sheet opens.
+  const drawn = useDeferredValue(groups.length, 2);
   return (
     <>
       <View style={tw`mt-3 -mr-3 flex-row items-center`}>
@@ -62,7 +64,7 @@ export const BaabPicker = memo(function BaabPicker() {
         />
       </View>
       <View style={tw`flex-row flex-wrap gap-2`}>
-        {groups.map(({ baab, verbs }) => (
+        {groups.slice(0, drawn).map(({ baab, verbs }) => (
           <BaabToggle key={baab.id} baab={baab} count={verbs.length} />
         ))}
       </View>

@@ -1,7 +1,7 @@
+import { memo } from 'react';
 import type { ColorName } from '@/constants/colors';
-import type { IconName } from '@/constants/icons';
 import { useTheme } from '@/lib/theme';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { Tappable, type TappableProps } from './tappable';
 import { Words } from './words';
 
@@ -31,7 +31,7 @@ interface ButtonProps extends Omit<TappableProps, 'children'> {
   held?: boolean;
 }
 
-export function Button({
+export const Button = memo(function Button({
   label,
   icon,
   variant = 'primary',
@@ -58,7 +58,7 @@ export function Button({
       </Words>
     </Tappable>
   );
-}
+});
 
 interface IconButtonProps extends Omit<TappableProps, 'children' | 'style'> {
   icon: IconName;
@@ -67,7 +67,7 @@ interface IconButtonProps extends Omit<TappableProps, 'children' | 'style'> {
   filled?: boolean;
 }
 
-export function IconButton({ icon, label, color, filled, ...props }: IconButtonProps) {
+export const IconButton = memo(function IconButton({ icon, label, color, filled, ...props }: IconButtonProps) {
   const { tw } = useTheme();
   return (
     <Tappable
@@ -78,4 +78,4 @@ export function IconButton({ icon, label, color, filled, ...props }: IconButtonP
       <Icon name={icon} color={color} />
     </Tappable>
   );
-}
+});

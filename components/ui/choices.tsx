@@ -3,6 +3,11 @@ import { useTheme } from '@/lib/theme';
 import { Tappable } from './tappable';
 import { Words } from './words';
 
+const VARIANTS = {
+  pills: { group: 'flex-wrap gap-2', choice: 'px-3 border', other: 'bg-card border-line' },
+  segments: { group: 'rounded-full bg-muted', choice: 'grow px-1', other: '' },
+};
+
 interface Props<Value extends string> {
   /** What is being chosen, for screen readers. */
   label: string;
@@ -10,11 +15,12 @@ interface Props<Value extends string> {
   chosen: Value | undefined;
   nameOf: (value: Value) => string;
   onChoose: (value: Value) => void;
-  /** Each pill's testID is this, a hyphen and its value. */
+  /** Each choice's testID is this, a hyphen and its value. */
   testID: string;
+  variant?: keyof typeof VARIANTS;
 }
 
-/** One of a few, as a wrapping row of pills. */
+/** One of a few. */
 export function Choices<Value extends string>({
   label,
   values,
@@ -22,10 +28,12 @@ export function Choices<Value extends string>({
   nameOf,
   onChoose,
   testID,
+  variant = 'pills',
 }: Props<Value>) {
   const { tw } = useTheme();
+  const { group, choice, other } = VARIANTS[variant];
   return (
-    <View role="radiogroup" aria-label={label} style={tw`flex-row flex-wrap gap-2`}>
+    <View role="radiogroup" aria-label={label} style={tw`flex-row ${group}`}>
       {values.map((value) => (
         <Tappable
           key={value}
@@ -33,7 +41,7 @@ export function Choices<Value extends string>({
           aria-checked={value === chosen}
           testID={`${testID}-${value}`}
           onPress={() => onChoose(value)}
-          style={tw`min-h-11 min-w-11 px-3 items-center justify-center rounded-full border ${value === chosen ? 'bg-leaf border-leaf' : 'bg-card border-line'}`}
+          style={tw`min-h-11 min-w-11 items-center justify-center rounded-full ${choice} ${value === chosen ? 'bg-leaf border-leaf' : other}`}
         >
           <Words variant="label" color={value === chosen ? 'snow' : 'ink'}>
             {nameOf(value)}

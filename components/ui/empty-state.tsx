@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { IconName } from '@/constants/icons';
 import { useTheme } from '@/lib/theme';
+import type { IconName } from './icon';
 import { IconSquare } from './icon-square';
 import { Words } from './words';
 

@@ -1,7 +1,6 @@
 import { View } from 'react-native';
-import type { IconName } from '@/constants/icons';
 import { useTheme } from '@/lib/theme';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 
 const SIZES = { small: { box: 'w-9 h-9', icon: 18 }, large: { box: 'w-12 h-12', icon: 24 } };
 

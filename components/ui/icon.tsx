@@ -1,12 +1,9 @@
-import createIconSet from '@expo/vector-icons/build/createIconSet';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import glyphs from '@/assets/fonts/icons.json';
-import font from '@/assets/fonts/icons.ttf';
 import type { ColorName } from '@/constants/colors';
-import type { IconName } from '@/constants/icons';
 import { useTheme } from '@/lib/theme';
 
-const Ionicon = createIconSet<IconName, 'ionicons'>(glyphs, 'ionicons', font);
+export type IconName = keyof typeof Ionicons.glyphMap;
 
 interface Props {
   name: IconName;
@@ -17,5 +14,5 @@ interface Props {
 /** Decorative: whatever holds it carries the label. */
 export const Icon = memo(function Icon({ name, size = 22, color = 'ink' }: Props) {
   const { colors } = useTheme();
-  return <Ionicon aria-hidden name={name} size={size} color={colors[color]} />;
+  return <Ionicons aria-hidden name={name} size={size} color={colors[color]} />;
 });

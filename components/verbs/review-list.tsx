@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useDeferredParts } from '@/components/shell/deferred-parts';
 import { Button } from '@/components/ui/button';
 import { Words } from '@/components/ui/words';
 import type { Verb } from '@/domain/verbs/verb';
 import { usePool } from '@/hooks/use-pool';
+import { useSettled } from '@/hooks/use-settled';
 import { useStartPractice } from '@/hooks/use-start-practice';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/lib/theme';
@@ -23,13 +25,17 @@ export function ReviewList({ mode, verbs, header }: Props) {
   const start = useStartPractice();
   const pool = usePool(mode);
   const leftOut = verbs.length - pool.verbs.length;
+  // The row below moves up under the finger, where a second tap would remove it too.
+  const settled = useSettled(verbs.length);
+  // Swipeable rows are slow to build, so plain ones are painted first.
+  const parts = useDeferredValue(useDeferredParts(), null);
   return (
     <>
       <LongList
         data={verbs}
         keyExtractor={(verb) => verb.id}
         ListHeaderComponent={header}
-        renderItem={({ item }) => <ReviewRow verb={item} mode={mode} />}
+        renderItem={({ item }) => <ReviewRow verb={item} mode={mode} held={!settled} SwipeAway={parts?.SwipeAway} />}
       />
       <View style={tw`px-5 py-3 gap-2 border-t border-line`}>
         {leftOut > 0 && (

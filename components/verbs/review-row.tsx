@@ -1,6 +1,6 @@
 import { memo, useRef } from 'react';
-import { useDeferredParts } from '@/components/shell/deferred-parts';
 import { IconButton } from '@/components/ui/button';
+import type { SwipeAway as LoadedSwipeAway } from '@/components/ui/swipe-away';
 import { Words } from '@/components/ui/words';
 import type { Verb } from '@/domain/verbs/verb';
 import { useNavigate } from '@/hooks/use-navigate';
@@ -11,20 +11,34 @@ import { toggleFavorite } from '@/store/favorites';
 import { Streak } from './streak';
 import { VerbRow } from './verb-row';
 
-export type ReviewMode = 'mistakes' | 'favorites';
+const REMOVALS = {
+  mistakes: {
+    name: 'clear',
+    button: { icon: 'close', color: 'soft' },
+    remove: (verbId: string) => clearMistakes([verbId]),
+  },
+  favorites: { name: 'unstar', button: { icon: 'star', color: 'star' }, remove: toggleFavorite },
+} as const;
+
+export type ReviewMode = keyof typeof REMOVALS;
+
+interface Props {
+  verb: Verb;
+  mode: ReviewMode;
+  /** The button ignores taps for now. */
+  held: boolean;
+  SwipeAway?: typeof LoadedSwipeAway;
+}
 
 /** A mistake or favorite, which a swipe or its button takes off the list. */
-export const ReviewRow = memo(function ReviewRow({ verb, mode }: { verb: Verb; mode: ReviewMode }) {
+export const ReviewRow = memo(function ReviewRow({ verb, mode, held, SwipeAway }: Props) {
   const { review } = useStrings();
   const { openVerb } = useNavigate();
   const { failCount } = useVerbProgress(verb.id);
-  const parts = useDeferredParts();
   // A drag with a mouse ends in a click on the row.
   const dragged = useRef(false);
 
-  const isMistake = mode === 'mistakes';
-  const remove = () => (isMistake ? clearMistakes([verb.id]) : toggleFavorite(verb.id));
-  const label = isMistake ? review.clear : review.unstar;
+  const { name, button, remove } = REMOVALS[mode];
   const row = (
     <VerbRow
       verb={verb}
@@ -37,18 +51,22 @@ export const ReviewRow = memo(function ReviewRow({ verb, mode }: { verb: Verb; m
         </>
       }
       action={
-        isMistake ? (
-          <IconButton icon="close" color="soft" label={label} testID="clear" onPress={remove} />
-        ) : undefined
+        <IconButton
+          {...button}
+          label={review[name]}
+          testID={name}
+          disabled={held}
+          onPress={() => remove(verb.id)}
+        />
       }
       onPressIn={() => (dragged.current = false)}
       onOpen={(verbId) => dragged.current || openVerb(verbId)}
     />
   );
-  if (!parts) return row;
+  if (!SwipeAway) return row;
   return (
-    <parts.SwipeAway label={label} onDragStart={() => (dragged.current = true)} onSwiped={remove}>
+    <SwipeAway label={review[name]} onDragStart={() => (dragged.current = true)} onSwiped={() => remove(verb.id)}>
       {row}
-    </parts.SwipeAway>
+    </SwipeAway>
   );
 });

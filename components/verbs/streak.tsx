@@ -1,16 +1,24 @@
+import { View } from 'react-native';
 import { Words } from '@/components/ui/words';
 import { STREAK_TO_CLEAR } from '@/domain/review/progress';
 import { useVerbProgress } from '@/hooks/use-records';
 import { useStrings } from '@/hooks/use-strings';
+import { useTheme } from '@/lib/theme';
 
 /** How near a mistake is to leaving the list. Nothing for a verb that is not one. */
 export function Streak({ verbId }: { verbId: string }) {
+  const { tw } = useTheme();
   const { review } = useStrings();
   const { inMistakes, streak } = useVerbProgress(verbId);
   if (!inMistakes) return null;
   return (
-    <Words variant="tag" color={streak > 0 ? 'good' : 'soft'} testID="streak">
-      {review.streak(streak, STREAK_TO_CLEAR)}
-    </Words>
+    <View style={tw`flex-row items-center gap-1`}>
+      {Array.from({ length: STREAK_TO_CLEAR }, (_, place) => (
+        <View key={place} style={tw`w-2 h-2 rounded-full ${place < streak ? 'bg-good' : 'border border-edge'}`} />
+      ))}
+      <Words variant="tag" color={streak > 0 ? 'good' : 'soft'} testID="streak">
+        {review.streak(streak, STREAK_TO_CLEAR)}
+      </Words>
+    </View>
   );
 }

@@ -43,12 +43,11 @@ export function buildQuestion(request: QuestionRequest, random: Random): Questio
   if (format === 'meaning') return { format, given, hint, steps: [] };
 
   const kin = kinOf(catalog, readings);
-  const sameBaabFirst = format === 'formMatch';
   const facets: readonly Facet[] = format === 'formMatch' ? MATCHED_FORMS : ['maadi', 'meaningBn'];
   const steps = facets
     .filter((facet) => facet !== given)
     .map((asks): Step => {
-      const distractors = pickDistractors({ catalog, pool, verb, kin, asks, sameBaabFirst }, random);
+      const distractors = pickDistractors({ catalog, pool, verb, kin, asks }, random);
       return { asks, options: shuffle([verb, ...distractors], random).map(({ id }) => id) };
     });
   return { format, given, hint, steps };

@@ -26,12 +26,13 @@ export interface DistractorRequest {
   verb: Verb;
   kin: Verb[];
   asks: Facet;
-  sameBaabFirst: boolean;
 }
 
 /** Three look-alikes from the pool; from the whole list where the pool is too small to supply them. */
 export function pickDistractors(request: DistractorRequest, random: Random): Verb[] {
-  const { catalog, pool, verb, kin, asks, sameBaabFirst } = request;
+  const { catalog, pool, verb, kin, asks } = request;
+  // The card names the baab, which would rule out an Arabic option of any other.
+  const sameBaabFirst = asks !== 'meaningBn';
   const barredTexts = new Set(kin.flatMap((relative) => spellingsOf(relative, asks)));
   const barredSenses = new Set(sensesOf(verb));
   const picked: Verb[] = [];

@@ -20,14 +20,18 @@ export function readingsOf({ verbs }: Catalog, verb: Verb, given: Facet): Verb[]
  */
 export function kinOf(catalog: Catalog, readings: Verb[]): Verb[] {
   const senses = [...new Set(readings.flatMap(sensesOf))];
-  const synonyms = readings.flatMap((reading) => reading.synonymIds ?? []).map(catalog.verb);
+  const groups = new Set(readings.flatMap((reading) => reading.synonymGroups ?? []));
+  const isOwnGroup = (group: number) => groups.has(group);
   const isSimple = (verb: Verb) => catalog.baab(verb.baabId).mujarrad;
   const simpleRoots = readings.filter(isSimple).map((reading) => reading.root);
   // `includes` rules out nearly every verb before its meaning has to be split.
   const sharesSense = (verb: Verb) =>
     senses.some((sense) => verb.meaningBn.includes(sense) && sensesOf(verb).includes(sense));
 
-  return catalog.verbs
-    .filter((verb) => sharesSense(verb) || (simpleRoots.includes(verb.root) && isSimple(verb)))
-    .concat(synonyms);
+  return catalog.verbs.filter(
+    (verb) =>
+      sharesSense(verb) ||
+      verb.synonymGroups?.some(isOwnGroup) ||
+      (simpleRoots.includes(verb.root) && isSimple(verb)),
+  );
 }

@@ -27,8 +27,8 @@ export interface Verb extends Record<Form, string> {
   preposition?: string;
   otherBaabIds?: string[];
   otherMasdars?: string[];
-  /** Verbs that mean the same in other words. */
-  synonymIds?: string[];
+  /** Verbs that share one of these numbers mean the same, perhaps in other words. */
+  synonymGroups?: number[];
   /** Amr and nahi can be formed but are hardly used. */
   rareCommand?: boolean;
   /** First surah:ayah, for the verbs that are frequent in the Quran. */

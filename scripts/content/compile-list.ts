@@ -42,14 +42,13 @@ export function compileList(contentPath: string): Omit<VerbList, 'dataVersion'> 
 
   const verbs = entries.map((entry): Verb => {
     const own = placements.filter(({ verbId }) => verbId === entry.id);
-    const synonyms = new Set(synonymGroups.flatMap(({ ids }) => (ids.includes(entry.id) ? ids : [])));
-    synonyms.delete(entry.id);
+    const groups = synonymGroups.flatMap(({ ids }, group) => (ids.includes(entry.id) ? [group] : []));
     return {
       ...entry,
       sourceRef: sourceOf(entry, own[0]),
       lessons: [...new Set(own.map(({ lessonId }) => lessonId))],
       meaningRank: byMeaning.indexOf(entry),
-      synonymIds: synonyms.size > 0 ? [...synonyms] : undefined,
+      synonymGroups: groups.length > 0 ? groups : undefined,
     };
   });
   return { baabs, books, verbs };

@@ -5,7 +5,7 @@ import { csvFilesIn } from './files';
 import { checkIds, readTable, readYes, splitList, type ContentFolder, type Problems } from './table';
 
 /** A verb as its own row gives it, before the other tables add to it. */
-export type VerbEntry = Omit<Verb, 'lessons' | 'sourceRef' | 'meaningRank' | 'synonymIds'>;
+export type VerbEntry = Omit<Verb, 'lessons' | 'sourceRef' | 'meaningRank' | 'synonymGroups'>;
 
 const MAX_SENSES = 3;
 const PREPOSITIONS = ['بِ', 'لِ', 'فِي', 'عَنْ', 'عَلَى', 'إِلَى', 'مِنْ', 'مَعَ'];
