@@ -9,6 +9,14 @@ export interface Placement {
   where: string;
 }
 
+/** What a spreadsheet seems to have turned a lesson's number into, if anything. */
+function spreadsheetMisreading(lesson: string, lessonAbove?: string): string | null {
+  if (/^\d{1,4}([/-])\d\d?\1\d{2,4}|^\d\d\.\d\d\.\d{4}|^\d\d?-[A-Z][a-z]{2}$/.test(lesson)) return 'a date';
+  const [, chapter, tenths] = /^(\d+)\.(\d)$/.exec(lesson) ?? [];
+  const lostItsZero = chapter && lessonAbove === `${chapter}.${Number(tenths) * 10 - 1}`;
+  return lostItsZero ? `${lesson}0 without its zero` : null;
+}
+
 /** The books, and which verb is in which lesson, in teaching order. */
 export function readBooks(folder: ContentFolder): { books: Book[]; placements: Placement[] } {
   const { problems } = folder;
@@ -28,11 +36,12 @@ export function readBooks(folder: ContentFolder): { books: Book[]; placements: P
     if (book.id.includes('-')) problems.add(where, `a book's id has no hyphen, but this is "${book.id}"`);
     const entries = readTable(folder, fileOf(book.id), { required: ['lesson', 'verb'] });
     if (entries.length === 0) problems.add(where, `${fileOf(book.id)} lists no verb`);
-    for (const entry of entries) {
-      if (/^\d{1,4}([/-])\d\d?\1\d{2,4}/.test(entry.lesson)) {
+    for (const [place, entry] of entries.entries()) {
+      const misreading = spreadsheetMisreading(entry.lesson, entries[place - 1]?.lesson);
+      if (misreading) {
         problems.add(
           entry.where,
-          `the lesson "${entry.lesson}" looks like a date. Format the column as text`,
+          `the lesson "${entry.lesson}" looks like ${misreading}. Format the column as text`,
         );
       }
       const lessonId = `${book.id}-${entry.lesson}`;

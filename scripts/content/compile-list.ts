@@ -16,11 +16,11 @@ function sourceOf(verb: VerbEntry, first?: Placement): string {
 }
 
 /** Throws a ContentError that lists every problem, each with its file and row. */
-export function compileList(contentPath: string): Omit<VerbList, 'dataVersion'> {
+export function compileList(contentPath: string, released: Verb[]): Omit<VerbList, 'dataVersion'> {
   const folder = { path: contentPath, problems: new Problems() };
   const baabs = readBaabs(folder);
   stopAtProblems(folder);
-  const entries = readVerbs(folder, baabs);
+  const entries = readVerbs(folder, baabs, released);
   const { books, placements } = readBooks(folder);
   const synonymGroups = readTable(folder, 'synonyms.csv', { required: ['verbs'], optional: ['sense'] }).map(
     ({ verbs, where }) => ({ ids: splitList(verbs), where }),

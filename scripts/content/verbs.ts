@@ -20,15 +20,20 @@ function readMeaning(cell: string, where: string, problems: Problems): string {
   return senses.join(', ');
 }
 
-function checkQuranPlace(cell: string, where: string, problems: Problems): void {
-  const surah = Number(/^([1-9]\d*):[1-9]\d{0,2}$/.exec(cell)?.[1]);
-  if (surah <= SURAH_COUNT) return;
-  problems.add(where, `quran is "${cell}", not a surah:ayah such as 2:8. Format the column as text`);
+/** The Q keeps a spreadsheet from turning surah:ayah into a time. */
+function readQuranPlace(cell: string, where: string, problems: Problems): string | undefined {
+  const [, place, surah] = /^Q(([1-9]\d*):[1-9]\d{0,2})$/.exec(cell) ?? [];
+  if (cell && !(Number(surah) <= SURAH_COUNT)) {
+    problems.add(where, `quran is "${cell}", not a surah and ayah written as Q2:8`);
+  }
+  return place;
 }
+
+const readingOf = ({ maadi, mudari }: Pick<Verb, 'maadi' | 'mudari'>) => `${maadi} ${mudari}`;
 
 const unlessEmpty = (items: string[]) => (items.length > 0 ? items : undefined);
 
-export function readVerbs(folder: ContentFolder, baabs: Baab[]): VerbEntry[] {
+export function readVerbs(folder: ContentFolder, baabs: Baab[], released: Verb[]): VerbEntry[] {
   const { problems } = folder;
   const irregulars = readTable(folder, 'irregulars.csv', {
     required: ['verb', 'form', 'spelling', 'reason'],
@@ -41,7 +46,8 @@ export function readVerbs(folder: ContentFolder, baabs: Baab[]): VerbEntry[] {
   );
   checkIds(rows, problems);
 
-  const firstUse = new Map<string, string>();
+  const releasedIds = new Map(released.map((verb) => [readingOf(verb), verb.id]));
+  const usedIn = new Map<string, string>();
   return rows.map((row) => {
     const { id, where, maadi, mudari, masdar, amr, nahi } = row;
     const otherBaabIds = splitList(row.otherBaabs);
@@ -49,9 +55,12 @@ export function readVerbs(folder: ContentFolder, baabs: Baab[]): VerbEntry[] {
     const forms = { baabId: row.baab, maadi, mudari, masdar, amr, nahi };
     checkBaabIds([row.baab, ...otherBaabIds], baabs, where, problems);
 
-    const reading = `${maadi} ${mudari}`;
-    if (firstUse.has(reading)) problems.add(where, `${reading} is already in ${firstUse.get(reading)}`);
-    else firstUse.set(reading, where);
+    const reading = readingOf(row);
+    const releasedId = releasedIds.get(reading) ?? id;
+    if (usedIn.has(reading)) problems.add(where, `${reading} is already in ${usedIn.get(reading)}`);
+    else if (id !== releasedId)
+      problems.add(where, `the id must stay "${releasedId}", since learners' progress is saved under it`);
+    usedIn.set(reading, where);
 
     const { root, faults } = checkForms(forms);
     for (const { form, problem, expected } of faults) {
@@ -68,7 +77,6 @@ export function readVerbs(folder: ContentFolder, baabs: Baab[]): VerbEntry[] {
     if (row.preposition && !PREPOSITIONS.includes(row.preposition)) {
       problems.add(where, `the preposition "${row.preposition}" is not one of ${PREPOSITIONS.join(' ')}`);
     }
-    if (row.quran) checkQuranPlace(row.quran, where, problems);
 
     return {
       id,
@@ -80,7 +88,7 @@ export function readVerbs(folder: ContentFolder, baabs: Baab[]): VerbEntry[] {
       otherBaabIds: unlessEmpty(otherBaabIds),
       otherMasdars: unlessEmpty(otherMasdars),
       rareCommand: readYes(row, 'rareCommand', problems) || undefined,
-      quran: row.quran || undefined,
+      quran: readQuranPlace(row.quran, where, problems),
       noteBn: row.note || undefined,
     };
   });

@@ -13,8 +13,8 @@ const idsOf = ({ baabs, verbs }: Omit<VerbList, 'dataVersion'>) =>
 
 /** Rewrites the list from the tables. Its dataVersion rises when a verb or baab comes or goes. */
 export function writeList(contentPath: string, listPath: string): VerbList {
-  const compiled = compileList(contentPath);
   const previous = JSON.parse(readFileSync(listPath, 'utf8')) as VerbList;
+  const compiled = compileList(contentPath, previous.verbs);
   const dataVersion = previous.dataVersion + (idsOf(previous) === idsOf(compiled) ? 0 : 1);
   const list = { dataVersion, ...compiled };
   writeFileSync(listPath, serialise(list));
