@@ -18,6 +18,7 @@ export type SearchResult =
 export type SearchIndex = Record<'letters' | 'hamzaless' | 'senses', string[]> & { verbs: Verb[] };
 
 const KEY_FORMS: Form[] = [...FORMS, 'masdar', 'maadi'];
+const HAMZA = /[ء\u0654\u0655]/;
 const ARTICLE = /^ال[\u0652\u0650]?/;
 
 const arabicKeys = (verb: Verb) =>
@@ -58,10 +59,10 @@ function searchArabic(index: SearchIndex, query: string): SearchResult {
   const hitsIn = (lines: string[], needle: string) =>
     rankedHits(lines, needle).map((hit) => ({ ...hit, lines }));
   const hits = hitsIn(index.letters, foldArabic(decomposed));
-  // Hamza seats are ignored only where the letters as typed name no whole form.
   const isWhole = (hit?: { pattern: string }) => hit?.pattern.endsWith('\t') ?? false;
-  const loose =
-    isWhole(hits[0]) || hits.length > MAX_RESULTS ? [] : hitsIn(index.hamzaless, foldArabicHamza(decomposed));
+  // Hamza seats are ignored only where a hamza was typed, or the letters as typed name no whole form.
+  const triesOtherSeats = hits.length <= MAX_RESULTS && (HAMZA.test(decomposed) || !isWhole(hits[0]));
+  const loose = triesOtherSeats ? hitsIn(index.hamzaless, foldArabicHamza(decomposed)) : [];
   const seen = new Set<number>();
   const merged = [...loose.filter(isWhole), ...hits, ...loose].filter(
     ({ place }) => !seen.has(place) && seen.add(place),
