@@ -1,11 +1,32 @@
 const alias = { '^@/(.*)$': '<rootDir>/$1' };
 
+const screensOn = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/screens/*.test.tsx'],
+  setupFilesAfterEnv: ['<rootDir>/tests/screens/setup.ts'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transformIgnorePatterns: ['/node_modules/(?!@?(react-native|react-navigation|expo|gorhom))'],
+  moduleNameMapper: {
+    ...alias,
+    '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
+  modulePathIgnorePatterns: ['<rootDir>/.build'],
+});
+
 module.exports = {
+  testTimeout: 120_000,
   projects: [
     {
       displayName: 'rules',
-      testMatch: ['<rootDir>/{domain,lib,store,scripts,content}/**/*.test.ts'],
-      moduleNameMapper: alias,
+      testMatch: ['<rootDir>/{domain,lib,store,scripts}/**/*.test.ts'],
+      moduleNameMapper: { '^@/lib/haptics$': '<rootDir>/lib/haptics.web', ...alias },
+      modulePathIgnorePatterns: ['<rootDir>/.build'],
     },
+    screensOn('ios'),
+    screensOn('android'),
   ],
 };

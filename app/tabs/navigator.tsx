@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { TabBar } from '@/components/shell/tab-bar';
 import type { TabRoutes } from '@/lib/routes';
@@ -12,7 +12,7 @@ import { SearchScreen } from './search';
 import { SettingsScreen } from './settings';
 
 // Without this a browser keeps the other tabs laid out, and within the keyboard's reach, behind the open one.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 

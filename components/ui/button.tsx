@@ -67,7 +67,13 @@ interface IconButtonProps extends Omit<TappableProps, 'children' | 'style'> {
   filled?: boolean;
 }
 
-export const IconButton = memo(function IconButton({ icon, label, color, filled, ...props }: IconButtonProps) {
+export const IconButton = memo(function IconButton({
+  icon,
+  label,
+  color,
+  filled,
+  ...props
+}: IconButtonProps) {
   const { tw } = useTheme();
   return (
     <Tappable

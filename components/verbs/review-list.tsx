@@ -35,7 +35,9 @@ export function ReviewList({ mode, verbs, header }: Props) {
         data={verbs}
         keyExtractor={(verb) => verb.id}
         ListHeaderComponent={header}
-        renderItem={({ item }) => <ReviewRow verb={item} mode={mode} held={!settled} SwipeAway={parts?.SwipeAway} />}
+        renderItem={({ item }) => (
+          <ReviewRow verb={item} mode={mode} held={!settled} SwipeAway={parts?.SwipeAway} />
+        )}
       />
       <View style={tw`px-5 py-3 gap-2 border-t border-line`}>
         {leftOut > 0 && (

@@ -65,7 +65,11 @@ export const ReviewRow = memo(function ReviewRow({ verb, mode, held, SwipeAway }
   );
   if (!SwipeAway) return row;
   return (
-    <SwipeAway label={review[name]} onDragStart={() => (dragged.current = true)} onSwiped={() => remove(verb.id)}>
+    <SwipeAway
+      label={review[name]}
+      onDragStart={() => (dragged.current = true)}
+      onSwiped={() => remove(verb.id)}
+    >
       {row}
     </SwipeAway>
   );

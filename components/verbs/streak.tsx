@@ -14,7 +14,10 @@ export function Streak({ verbId }: { verbId: string }) {
   return (
     <View style={tw`flex-row items-center gap-1`}>
       {Array.from({ length: STREAK_TO_CLEAR }, (_, place) => (
-        <View key={place} style={tw`w-2 h-2 rounded-full ${place < streak ? 'bg-good' : 'border border-edge'}`} />
+        <View
+          key={place}
+          style={tw`w-2 h-2 rounded-full ${place < streak ? 'bg-good' : 'border border-edge'}`}
+        />
       ))}
       <Words variant="tag" color={streak > 0 ? 'good' : 'soft'} testID="streak">
         {review.streak(streak, STREAK_TO_CLEAR)}
