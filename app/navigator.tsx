@@ -1,11 +1,10 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { Platform } from 'react-native';
 import { useStrings } from '@/hooks/use-strings';
-import { BASE_PATH } from '@/lib/base-path';
-import { STACK_PATHS, TAB_PATHS, type StackRoutes } from '@/lib/routes';
+import type { StackRoutes } from '@/lib/routes';
 import { useTheme } from '@/lib/theme';
+import { LINKING } from './linking';
 import { NotFoundScreen } from './not-found';
 import { BookScreen } from './practice/book';
 import { MistakesScreen } from './practice/mistakes';
@@ -16,16 +15,6 @@ import { TabsNavigator } from './tabs/navigator';
 import { VerbScreen } from './verb';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
-
-const LINKING: LinkingOptions<StackRoutes> = {
-  enabled: Platform.OS === 'web',
-  prefixes: [],
-  config: {
-    path: BASE_PATH,
-    initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: TAB_PATHS }, ...STACK_PATHS, NotFound: '*' },
-  },
-};
 
 const AT_HOME = { routes: [{ name: 'Tabs' }] };
 

@@ -7,6 +7,7 @@ import { tour } from './tour';
 
 /** Each test has its own host, with a copy of dist/ that it may change. */
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   site: async ({}, run, testInfo) => {
     cpSync('dist', testInfo.outputPath('site'), { recursive: true });
     await run(testInfo.outputPath('site'));
