@@ -11,3 +11,10 @@ export const ARABIC_LINE_HEIGHT = 2;
 export const TEXT_LINE_HEIGHT = 1.5;
 
 export const COLUMN_WIDTH = 640;
+
+/** The least heights at which a wrong answer's teaching fits over four options, and under the prompt too. */
+export const SESSION_HEIGHTS = {
+  s: { snug: 622, roomy: 780 },
+  m: { snug: 634, roomy: 800 },
+  l: { snug: 764, roomy: Infinity },
+};

@@ -1,25 +1,28 @@
 import { Activity, memo } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Tag } from '@/components/ui/tag';
 import { Streak } from '@/components/verbs/streak';
 import { missesOn, type Card } from '@/domain/session/session';
 import type { Verb } from '@/domain/verbs/verb';
+import type { CardRoom } from '@/hooks/use-card-room';
 import { useTheme } from '@/lib/theme';
 import { catalog } from '@/store/catalog';
 import { Answer } from './answer';
 import { Prompt } from './prompt';
 import { WrongPick } from './wrong-pick';
 
-/** In a lower window the answer takes the prompt's place, and only the pick on show is explained. */
-const ROOMY_HEIGHT = 820;
+interface Props {
+  card: Card;
+  verb: Verb;
+  room: CardRoom;
+}
 
-export const CardFace = memo(function CardFace({ card, verb }: { card: Card; verb: Verb }) {
+export const CardFace = memo(function CardFace({ card, verb, room }: Props) {
   const { tw } = useTheme();
-  const { height } = useWindowDimensions();
   const { question, outcome, revealed } = card;
   const selfRated = question.format === 'meaning';
   const showsAnswer = outcome === 'wrong' || (selfRated && revealed);
-  const roomy = height >= ROOMY_HEIGHT;
+  const roomy = room === 'roomy';
   const showsPrompt = !showsAnswer || selfRated || roomy;
   const misses = outcome ? missesOn(card, verb) : [];
   const missedForms = question.format === 'formMatch' ? misses.map(({ step }) => step.asks).join() : '';
@@ -29,7 +32,7 @@ export const CardFace = memo(function CardFace({ card, verb }: { card: Card; ver
   return (
     <ScrollView
       // Reachable by keyboard only when it may have something to scroll.
-      tabIndex={showsAnswer ? 0 : undefined}
+      tabIndex={showsAnswer || room === 'tight' ? 0 : undefined}
       style={tw`flex-1 rounded-3xl bg-card border ${border}`}
       contentContainerStyle={tw`grow px-2 pt-2`}
     >
@@ -39,7 +42,7 @@ export const CardFace = memo(function CardFace({ card, verb }: { card: Card; ver
       </View>
       <View style={tw`grow justify-center`}>
         <Activity mode={showsPrompt ? 'visible' : 'hidden'}>
-          <Prompt verb={verb} question={question} />
+          <Prompt verb={verb} question={question} size={room === 'tight' ? 'large' : 'prompt'} />
         </Activity>
         {/* Built while the learner thinks, so that a wrong pick only has to uncover it. */}
         <Activity mode={showsAnswer ? 'visible' : 'hidden'}>

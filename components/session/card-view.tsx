@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { indexOf, type Session } from '@/domain/session/session';
-import { useSettled } from '@/hooks/use-settled';
+import { useCardRoom } from '@/hooks/use-card-room';
 import { useCardShortcuts } from '@/hooks/use-card-shortcuts';
+import { useSettled } from '@/hooks/use-settled';
 import { useTimer } from '@/hooks/use-timer';
 import { useTheme } from '@/lib/theme';
 import { catalog } from '@/store/catalog';
@@ -19,6 +20,7 @@ export function CardView({ session }: { session: Session }) {
   const { tw } = useTheme();
   const { card, lastAnswer } = session;
   const verb = catalog().verb(card.verbId);
+  const room = useCardRoom();
   const settled = useSettled(`${session.id} ${indexOf(session)} ${card.picks.length} ${card.outcome}`);
   const takesAnswer = settled && !card.outcome;
   useCardShortcuts(card, takesAnswer);
@@ -29,12 +31,12 @@ export function CardView({ session }: { session: Session }) {
 
   return (
     <View style={tw`flex-1 px-5`}>
-      <CardFace card={card} verb={verb} />
+      <CardFace card={card} verb={verb} room={room} />
       <Verdict card={card} comesBack={lastAnswer?.comesBack ?? false} />
       {card.question.format === 'meaning' ? (
         <SelfRating card={card} enabled={takesAnswer} />
       ) : (
-        <Options card={card} verb={verb} enabled={takesAnswer} />
+        <Options card={card} verb={verb} enabled={takesAnswer} tight={room === 'tight'} />
       )}
     </View>
   );

@@ -16,7 +16,14 @@ function textsOf(optionId: string, { asks }: Step, format: Question['format']) {
   return asks === 'meaningBn' ? { bengali: text } : { arabic: text };
 }
 
-export function Options({ card, verb, enabled }: { card: Card; verb: Verb; enabled: boolean }) {
+interface Props {
+  card: Card;
+  verb: Verb;
+  enabled: boolean;
+  tight: boolean;
+}
+
+export function Options({ card, verb, enabled, tight }: Props) {
   const { tw } = useTheme();
   const { steps } = card.question;
   // Once answered, the card shows the last step that was missed.
@@ -29,18 +36,22 @@ export function Options({ card, verb, enabled }: { card: Card; verb: Verb; enabl
     return optionId === miss?.optionId ? 'wrong' : 'dimmed';
   }
 
+  const givesWay = (optionId: string) => tight && miss && lookOf(optionId) === 'dimmed';
   return (
     <View style={tw`gap-1.5`}>
-      {step.options.map((optionId, at) => (
-        <Option
-          key={at}
-          number={at + 1}
-          {...textsOf(optionId, step, card.question.format)}
-          look={lookOf(optionId)}
-          enabled={enabled}
-          onPress={() => pickOption(optionId)}
-        />
-      ))}
+      {step.options.map(
+        (optionId, at) =>
+          !givesWay(optionId) && (
+            <Option
+              key={at}
+              number={at + 1}
+              {...textsOf(optionId, step, card.question.format)}
+              look={lookOf(optionId)}
+              enabled={enabled}
+              onPress={() => pickOption(optionId)}
+            />
+          ),
+      )}
     </View>
   );
 }

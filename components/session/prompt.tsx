@@ -6,7 +6,13 @@ import type { Verb } from '@/domain/verbs/verb';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/lib/theme';
 
-export const Prompt = memo(function Prompt({ verb, question }: { verb: Verb; question: Question }) {
+interface Props {
+  verb: Verb;
+  question: Question;
+  size: 'large' | 'prompt';
+}
+
+export const Prompt = memo(function Prompt({ verb, question, size }: Props) {
   const { tw } = useTheme();
   const { forms } = useStrings();
   const { given, hint, format } = question;
@@ -19,7 +25,7 @@ export const Prompt = memo(function Prompt({ verb, question }: { verb: Verb; que
             {verb.meaningBn}
           </Words>
         ) : (
-          <Arabic size="prompt" style={centred}>
+          <Arabic size={size} style={centred}>
             {shownText(verb, given, format)}
           </Arabic>
         )}

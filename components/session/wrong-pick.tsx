@@ -1,6 +1,6 @@
 import { Words } from '@/components/ui/words';
 import type { Miss } from '@/domain/session/session';
-import { withPreposition } from '@/domain/verbs/verb';
+import { sensesOf, withPreposition } from '@/domain/verbs/verb';
 import { useStrings } from '@/hooks/use-strings';
 import type { Strings } from '@/lib/strings';
 import { useTheme } from '@/lib/theme';
@@ -13,7 +13,7 @@ function explain({ step: { asks }, optionId }: Miss, { session, forms }: Strings
   }
   const other = catalog().verb(optionId);
   if (asks === 'meaningBn') return session.pickedMeaning(withPreposition(other));
-  if (asks === 'maadi') return session.pickedMaadi(withPreposition(other), other.meaningBn);
+  if (asks === 'maadi') return session.pickedMaadi(withPreposition(other), sensesOf(other)[0] ?? '');
   return session.pickedForm(other[asks], forms[asks], other.maadi);
 }
 

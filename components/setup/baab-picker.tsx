@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
-import { Words } from '@/components/ui/words';
+import { Arabic, Words } from '@/components/ui/words';
 import { verbsInScope } from '@/domain/lessons/scope';
 import { groupByBaab } from '@/domain/verbs/grouping';
 import type { Baab } from '@/domain/verbs/verb';
@@ -22,7 +22,7 @@ const BaabToggle = memo(function BaabToggle({ baab, count }: { baab: Baab; count
       aria-checked={on}
       testID={`baab-${baab.id}`}
       onPress={() => toggleBaab(baab.id)}
-      style={tw`grow basis-2/5 min-h-14 px-2 py-1 flex-row items-center gap-1.5 rounded-2xl border ${on ? 'bg-goodtint border-good' : 'bg-card border-line'}`}
+      style={tw`grow basis-64 min-h-13 px-3 flex-row items-center gap-3 rounded-2xl border ${on ? 'bg-goodtint border-good' : 'bg-card border-line'}`}
     >
       <Icon name={on ? 'checkbox' : 'square-outline'} size={20} color={on ? 'good' : 'soft'} />
       <View style={tw`flex-1`}>
@@ -31,6 +31,7 @@ const BaabToggle = memo(function BaabToggle({ baab, count }: { baab: Baab; count
           {verbCount(count)}
         </Words>
       </View>
+      <Arabic size="small">{baab.arabicPattern}</Arabic>
     </Tappable>
   );
 });
@@ -40,7 +41,7 @@ export const BaabPicker = memo(function BaabPicker() {
   const { setup } = useStrings();
   const scope = useSettings((settings) => settings.scope);
   const groups = useMemo(() => groupByBaab(catalog().baabs, verbsInScope(catalog(), scope)), [scope]);
-  // The first row is all that a phone shows as the sheet opens.
+  // A phone shows no more than two as the sheet opens.
   const drawn = useDeferredValue(groups.length, 2);
   return (
     <>
