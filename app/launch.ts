@@ -14,5 +14,5 @@ export async function launch(): Promise<void> {
 }
 
 export function afterFirstScreen(): void {
-  void loadDeferredParts().finally(keepForOffline);
+  void loadDeferredParts().then(keepForOffline);
 }

@@ -1,5 +1,7 @@
 import type { Shortcut, ShortcutHandler } from './keyboard';
 
+const LIVE_BUTTON = 'button:enabled:not([aria-disabled=true] *)';
+
 /** Goes by the key's place as well as its letter, so that a Bengali or Arabic layout works. */
 function shortcutFor({ code, key }: KeyboardEvent): Shortcut | null {
   const digit = /^(?:Digit|Numpad)([1-4])$/.exec(code)?.[1];
@@ -19,7 +21,7 @@ export function listenForShortcuts(handle: ShortcutHandler): () => void {
     const shortcut = shortcutFor(event);
     if (!shortcut || event.repeat || event.ctrlKey || event.metaKey || event.altKey) return;
     // Space and Enter belong to a button that the learner has tabbed to.
-    if (shortcut.kind === 'continue' && tabbed && document.activeElement?.matches('button:enabled')) return;
+    if (shortcut.kind === 'continue' && tabbed && document.activeElement?.matches(LIVE_BUTTON)) return;
     if (!handle(shortcut)) return;
     if (shortcut.kind === 'pick') tabbed = false;
     event.preventDefault();

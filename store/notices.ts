@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import type { StorageTrouble } from '@/lib/storage/record-store';
 
-export type Toast = 'notSaved' | 'leftMistakes' | 'copied' | 'notCopied' | 'progressReset';
+export type Toast = 'notSaved' | 'notLoaded' | 'leftMistakes' | 'copied' | 'notCopied' | 'progressReset';
 export type Warning = Exclude<StorageTrouble, 'notSaved'>;
 
 interface NoticeState {

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { ScrollView } from 'react-native';
 import { Counts } from '@/components/home/counts';
 import { Hero } from '@/components/home/hero';
@@ -22,6 +23,8 @@ export function HomeScreen() {
   const pool = usePool(mode);
   const mistakes = useAllVerbsIn('mistakes');
   const favorites = useAllVerbsIn('favorites');
+  // At launch, what a phone shows without scrolling is painted first.
+  const books = useDeferredValue(catalog().books, []);
   const heading = (text: string) => (
     <Words role="heading" variant="heading" style={tw`mt-2`}>
       {text}
@@ -40,7 +43,7 @@ export function HomeScreen() {
         {mistakes.length > 0 && heading(home.review)}
         {mistakes.length > 0 && <ReviewCard mistakes={mistakes} />}
         {heading(home.books)}
-        {catalog().books.map((book) => (
+        {books.map((book) => (
           <BookCard key={book.id} book={book} />
         ))}
       </ScrollView>

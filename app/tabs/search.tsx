@@ -57,6 +57,7 @@ export function SearchScreen() {
         view={query}
         // Every row drawn is drawn again at the next letter.
         windowSize={2}
+        initialNumToRender={5}
         data={result.kind === 'found' ? result.matches : []}
         renderItem={({ item: { verb, form } }) => (
           <VerbRow verb={verb} alsoForm={form === 'maadi' ? undefined : form} onOpen={openVerb} />

@@ -19,18 +19,16 @@ interface Props {
   bengali?: string;
   arabic?: string;
   look: OptionLook;
-  enabled: boolean;
   onPress: () => void;
 }
 
-export function Option({ number, bengali, arabic, look, enabled, onPress }: Props) {
+export function Option({ number, bengali, arabic, look, onPress }: Props) {
   const { tw } = useTheme();
   const { digits, session } = useStrings();
   const { row, marker, text, icon } = LOOKS[look];
   return (
     <Tappable
       testID="option"
-      disabled={!enabled}
       onPress={onPress}
       style={tw`min-h-15 px-3 flex-row items-center gap-3 rounded-2xl border-2 ${row}`}
     >

@@ -38,7 +38,8 @@ export function Options({ card, verb, enabled, tight }: Props) {
 
   const givesWay = (optionId: string) => tight && miss && lookOf(optionId) === 'dimmed';
   return (
-    <View style={tw`gap-1.5`}>
+    // Disabled as a group, since disabling a button drops the keyboard's focus and forces a layout.
+    <View role="group" aria-disabled={!enabled} style={tw`gap-1.5`}>
       {step.options.map(
         (optionId, at) =>
           !givesWay(optionId) && (
@@ -47,8 +48,7 @@ export function Options({ card, verb, enabled, tight }: Props) {
               number={at + 1}
               {...textsOf(optionId, step, card.question.format)}
               look={lookOf(optionId)}
-              enabled={enabled}
-              onPress={() => pickOption(optionId)}
+              onPress={() => enabled && pickOption(optionId)}
             />
           ),
       )}

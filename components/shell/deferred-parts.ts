@@ -1,12 +1,16 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { showToast } from '@/store/notices';
 
 type Parts = typeof import('./gesture-parts');
 
 const useLoaded = create<{ parts: Parts | null }>(() => ({ parts: null }));
 
 export function loadDeferredParts(): Promise<void> {
-  return import('./gesture-parts').then((parts) => useLoaded.setState({ parts }));
+  return import('./gesture-parts').then(
+    (parts) => useLoaded.setState({ parts }),
+    () => showToast('notLoaded'),
+  );
 }
 
 /** Null until loaded. Not React.lazy, whose fallback stays up for 300 ms even when the code is at hand. */

@@ -135,3 +135,11 @@ it('mixes in the Baab format only when the pool spans two baabs', () => {
   expect(formatsIn([verb, verbOf('كَتَبَ')])).toEqual(['choice', 'formMatch', 'meaning']);
   expect(formatsIn([verb, verbOf('ضَرَبَ')])).toEqual(['baab', 'choice', 'formMatch', 'meaning']);
 });
+
+it("places Form match's second right option with no regard to the first", () => {
+  const verb = verbOf('نَصَرَ');
+  const inSamePlace = questionsOn(verb, { format: 'formMatch', pool: verbs.slice(0, 30) }, 2000).filter(
+    ({ steps: [first, second] }) => first.options.indexOf(verb.id) === second.options.indexOf(verb.id),
+  );
+  expect(Math.abs(inSamePlace.length - 500)).toBeLessThan(70);
+});

@@ -5,8 +5,6 @@ import { spellingsOf } from './kinship';
 import { OPTION_COUNT, type Facet } from './question';
 
 const DISTRACTOR_COUNT = OPTION_COUNT - 1;
-/** More than any likeness can add up to. */
-const SAME_BAAB_FIRST = 100;
 /** Worth about one letter, so that a verb does not always meet the same three. */
 const VARIETY = 3;
 
@@ -31,8 +29,6 @@ export interface DistractorRequest {
 /** Three look-alikes from the pool; from the whole list where the pool is too small to supply them. */
 export function pickDistractors(request: DistractorRequest, random: Random): Verb[] {
   const { catalog, pool, verb, kin, asks } = request;
-  // The card names the baab, which would rule out an Arabic option of any other.
-  const sameBaabFirst = asks !== 'meaningBn';
   const barredTexts = new Set(kin.flatMap((relative) => spellingsOf(relative, asks)));
   const barredSenses = new Set(sensesOf(verb));
   const picked: Verb[] = [];
@@ -42,12 +38,7 @@ export function pickDistractors(request: DistractorRequest, random: Random): Ver
 
   function drawFrom(candidates: Verb[]) {
     if (picked.length === DISTRACTOR_COUNT) return;
-    const scores = candidates.map(
-      (other) =>
-        likeness(verb, other) +
-        random() * VARIETY +
-        (sameBaabFirst && other.baabId === verb.baabId ? SAME_BAAB_FIRST : 0),
-    );
+    const scores = candidates.map((other) => likeness(verb, other) + random() * VARIETY);
     while (picked.length < DISTRACTOR_COUNT) {
       let best: Verb | undefined;
       let bestScore = -1;
@@ -64,8 +55,12 @@ export function pickDistractors(request: DistractorRequest, random: Random): Ver
     }
   }
 
-  if (pool.length >= OPTION_COUNT) drawFrom(pool);
-  drawFrom(catalog.verbs);
+  for (const source of pool.length >= OPTION_COUNT ? [pool, catalog.verbs] : [catalog.verbs]) {
+    if (picked.length === DISTRACTOR_COUNT) break;
+    // The card names the baab, which would rule out an Arabic option of any other.
+    if (asks !== 'meaningBn') drawFrom(source.filter((other) => other.baabId === verb.baabId));
+    drawFrom(source);
+  }
   return picked;
 }
 

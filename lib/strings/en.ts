@@ -198,6 +198,7 @@ export const en = {
 
   toasts: {
     notSaved: 'Progress could not be saved',
+    notLoaded: 'The app did not load completely. Please open it again.',
     leftMistakes: 'Three in a row: that verb left your mistakes',
     copied: 'Arabic forms copied',
     notCopied: 'Copying was not allowed',
@@ -213,7 +214,6 @@ export const en = {
   trouble: {
     notFound: 'Page not found',
     crashed: 'Something went wrong. Your progress is safe.',
-    notLoaded: 'The app did not load completely. Please open it again.',
   },
 };
 

@@ -87,3 +87,11 @@ test('the app is installable, and asks for persistent storage', async ({ page, c
   for (const { url } of manifest.icons) await expect(await page.request.get(url)).toBeOK();
   expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
 });
+
+for (const file of ['verbs.json', 'gesture-parts-*']) {
+  test(`a first visit that loses the network before ${file} says so`, async ({ page }) => {
+    await page.route(`**/${file}`, (route) => route.abort());
+    await page.goto('./');
+    await expect(page.getByText('The app did not load completely')).toBeVisible();
+  });
+}

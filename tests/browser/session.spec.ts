@@ -132,7 +132,9 @@ test('a whole session works by keyboard', async ({ page }) => {
   }
   for (const testID of ['open-setup', 'baabs-none', 'baab-ifillal', 'setup-start'])
     await tabToAndPress(testID);
-  await page.keyboard.press(`${(((await rightPlace(page)) + 1) % 4) + 1}`);
+  await shown(page, 'option')
+    .nth(((await rightPlace(page)) + 1) % 4)
+    .press('Enter');
   await page.keyboard.press('s');
   await expect(shown(page, 'star')).toHaveAccessibleName('Unstar');
   await page.keyboard.press('Enter');
