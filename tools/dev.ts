@@ -1,3 +1,4 @@
 import { expo } from './expo';
 
-expo(['start', '--web', '--localhost', ...process.argv.slice(2)]);
+// Headless, since Expo otherwise downloads its desktop debugger.
+expo(['start', '--web', '--localhost', ...process.argv.slice(2)], { env: { EXPO_UNSTABLE_HEADLESS: '1' } });
