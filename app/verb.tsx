@@ -32,7 +32,7 @@ export function VerbScreen({ route }: NativeStackScreenProps<StackRoutes, 'Verb'
   const { goHome } = useNavigate();
   const verbId = route.params?.id ?? '';
   const verb = catalog().findVerb(verbId);
-  const { inMistakes } = useVerbProgress(verbId);
+  const progress = useVerbProgress(verbId);
 
   if (!verb) return <DeadEnd message={strings.verb.notFound} onHome={goHome} />;
   return (
@@ -46,7 +46,7 @@ export function VerbScreen({ route }: NativeStackScreenProps<StackRoutes, 'Verb'
         </Words>
         <View style={tw`flex-row items-center justify-between`}>
           <Tag>{catalog().baab(verb.baabId).labelBn}</Tag>
-          <Streak verbId={verb.id} />
+          <Streak progress={progress} />
         </View>
         <VerbForms verb={verb} />
         {verb.noteBn && <Words variant="detail">{verb.noteBn}</Words>}
@@ -64,7 +64,7 @@ export function VerbScreen({ route }: NativeStackScreenProps<StackRoutes, 'Verb'
           variant="outline"
           label={strings.review.clear}
           testID="clear-mistake"
-          disabled={!inMistakes}
+          disabled={!progress.inMistakes}
           onPress={() => clearMistakes([verb.id])}
         />
       </ScrollView>

@@ -36,6 +36,7 @@ export function BrowseScreen() {
       <ScreenHeader title={screens.Browse} />
       <View style={tw`px-5 pb-3 gap-2 border-b border-line`}>
         <Choices
+          variant="segments"
           label={screens.Browse}
           testID="group"
           values={GROUPINGS}

@@ -2,6 +2,7 @@ import { Activity, memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Tag } from '@/components/ui/tag';
 import { Streak } from '@/components/verbs/streak';
+import type { VerbProgress } from '@/domain/review/progress';
 import { missesOn, type Card } from '@/domain/session/session';
 import type { Verb } from '@/domain/verbs/verb';
 import type { CardRoom } from '@/hooks/use-card-room';
@@ -14,10 +15,11 @@ import { WrongPick } from './wrong-pick';
 interface Props {
   card: Card;
   verb: Verb;
+  progress: VerbProgress;
   room: CardRoom;
 }
 
-export const CardFace = memo(function CardFace({ card, verb, room }: Props) {
+export const CardFace = memo(function CardFace({ card, verb, progress, room }: Props) {
   const { tw } = useTheme();
   const { question, outcome, revealed } = card;
   const selfRated = question.format === 'meaning';
@@ -38,7 +40,7 @@ export const CardFace = memo(function CardFace({ card, verb, room }: Props) {
     >
       <View style={tw`min-h-5.5 px-1 flex-row items-center justify-between`}>
         <View>{showsBaab && <Tag testID="card-baab">{catalog().baab(verb.baabId).labelBn}</Tag>}</View>
-        <Streak verbId={verb.id} />
+        <Streak progress={progress} />
       </View>
       <View style={tw`grow justify-center`}>
         <Activity mode={showsPrompt ? 'visible' : 'hidden'}>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { indexOf, type Session } from '@/domain/session/session';
+import { useCardFace } from '@/hooks/use-card-face';
 import { useCardRoom } from '@/hooks/use-card-room';
 import { useCardShortcuts } from '@/hooks/use-card-shortcuts';
 import { useSettled } from '@/hooks/use-settled';
@@ -20,6 +21,7 @@ export function CardView({ session }: { session: Session }) {
   const { tw } = useTheme();
   const { card, lastAnswer } = session;
   const verb = catalog().verb(card.verbId);
+  const face = useCardFace(card);
   const room = useCardRoom();
   const settled = useSettled(`${session.id} ${indexOf(session)} ${card.picks.length} ${card.outcome}`);
   const takesAnswer = settled && !card.outcome;
@@ -31,7 +33,7 @@ export function CardView({ session }: { session: Session }) {
 
   return (
     <View style={tw`flex-1 px-5`}>
-      <CardFace card={card} verb={verb} room={room} />
+      <CardFace {...face} verb={verb} room={room} />
       <Verdict card={card} comesBack={lastAnswer?.comesBack ?? false} />
       {card.question.format === 'meaning' ? (
         <SelfRating card={card} enabled={takesAnswer} />

@@ -27,6 +27,8 @@ export function Sheet({ header, children, footer, onClose }: Props) {
         topInset={top}
         enableDynamicSizing={false}
         enablePanDownToClose
+        // The room kept for over-dragging lets a browser scroll the whole sheet when focus moves.
+        overDragResistanceFactor={0}
         onClose={onClose}
         accessible={false}
         accessibilityRole={null}

@@ -34,7 +34,8 @@ interface Props {
 export const ReviewRow = memo(function ReviewRow({ verb, mode, held, SwipeAway }: Props) {
   const { review } = useStrings();
   const { openVerb } = useNavigate();
-  const { failCount } = useVerbProgress(verb.id);
+  const progress = useVerbProgress(verb.id);
+  const { failCount } = progress;
   // A drag with a mouse ends in a click on the row.
   const dragged = useRef(false);
 
@@ -47,7 +48,7 @@ export const ReviewRow = memo(function ReviewRow({ verb, mode, held, SwipeAway }
           <Words variant="tag" color={failCount > 0 ? 'bad' : 'soft'}>
             {review.failCount(failCount)}
           </Words>
-          <Streak verbId={verb.id} />
+          <Streak progress={progress} />
         </>
       }
       action={

@@ -1,15 +1,15 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Words } from '@/components/ui/words';
-import { STREAK_TO_CLEAR } from '@/domain/review/progress';
-import { useVerbProgress } from '@/hooks/use-records';
+import { STREAK_TO_CLEAR, type VerbProgress } from '@/domain/review/progress';
 import { useStrings } from '@/hooks/use-strings';
 import { useTheme } from '@/lib/theme';
 
 /** How near a mistake is to leaving the list. Nothing for a verb that is not one. */
-export function Streak({ verbId }: { verbId: string }) {
+export const Streak = memo(function Streak({ progress }: { progress: VerbProgress }) {
   const { tw } = useTheme();
   const { review } = useStrings();
-  const { inMistakes, streak } = useVerbProgress(verbId);
+  const { inMistakes, streak } = progress;
   if (!inMistakes) return null;
   return (
     <View style={tw`flex-row items-center gap-1`}>
@@ -24,4 +24,4 @@ export function Streak({ verbId }: { verbId: string }) {
       </Words>
     </View>
   );
-}
+});

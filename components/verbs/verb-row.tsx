@@ -29,9 +29,9 @@ export const VerbRow = memo(function VerbRow(props: Props) {
       <Tappable
         onPress={() => onOpen(verb.id)}
         onPressIn={onPressIn}
-        style={tw`flex-1 min-h-18 py-2 flex-row items-center gap-2`}
+        style={tw`flex-1 min-h-18 py-2 flex-row flex-wrap content-center items-center justify-end gap-x-2`}
       >
-        <View style={tw`flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-0.5`}>
+        <View style={tw`grow basis-30 flex-row flex-wrap items-center gap-x-2 gap-y-0.5`}>
           <Words style={tw`w-full`}>{verb.meaningBn}</Words>
           <Tag>{catalog().baab(verb.baabId).labelBn}</Tag>
           {details}

@@ -60,6 +60,23 @@ for (const language of ['en', 'bn']) {
   });
 }
 
+test('the sheet stays in place when a baab is scrolled into view', async ({ page }) => {
+  await openApp(page, 'setup');
+  await shown(page, 'setup-close').hover();
+  await shown(page, 'baab-ifillal').evaluate((toggle) => toggle.scrollIntoView());
+  await expect(shown(page, 'setup-close')).toBeInViewport({ ratio: 1 });
+});
+
+test('on a short screen a wrong pick still shows all of its teaching', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 560 });
+  await openApp(page);
+  await startSession(page, { baabs: ['ifillal'] });
+  await answer(page, 'wrong');
+  await expect(shown(page, 'option')).toHaveCount(2);
+  for (const testID of ['answer', 'wrong-pick', 'next'])
+    await expect(shown(page, testID)).toBeInViewport({ ratio: 1 });
+});
+
 for (const format of ['choice', 'formMatch', 'baab']) {
   test(`${format} feedback is announced, and moves no option at 360 x 640`, async ({ page }) => {
     const boxes = async () =>

@@ -4,6 +4,14 @@ export { expect };
 
 /** Every browser test also fails on an uncaught error, a console warning or a request to another origin. */
 export const test = base.extend({
+  // Seeded, so that a test meets the same verbs each time.
+  context: async ({ context }, run) => {
+    await context.addInitScript(() => {
+      let state = 2027;
+      Math.random = () => (state = (state * 48271) % 2147483647) / 2147483647;
+    });
+    await run(context);
+  },
   complaints: [
     async ({ context, baseURL }, run) => {
       const complaints = [];
