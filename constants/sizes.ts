@@ -12,9 +12,9 @@ export const TEXT_LINE_HEIGHT = 1.5;
 
 export const COLUMN_WIDTH = 640;
 
-/** The least heights at which a wrong answer's teaching fits over four options, and under the prompt too. */
+/** The least height of screen that has room for each of these in a session. */
 export const SESSION_HEIGHTS = {
-  s: { snug: 622, roomy: 780 },
-  m: { snug: 634, roomy: 800 },
-  l: { snug: 764, roomy: Infinity },
+  s: { fullSizePrompt: 600, teachingAndOptions: 622, teachingAndPrompt: 780 },
+  m: { fullSizePrompt: 600, teachingAndOptions: 634, teachingAndPrompt: 800 },
+  l: { fullSizePrompt: 600, teachingAndOptions: 764, teachingAndPrompt: Infinity },
 };

@@ -12,23 +12,25 @@ function shortcutFor({ code, key }: KeyboardEvent): Shortcut | null {
 }
 
 export function listenForShortcuts(handle: ShortcutHandler): () => void {
-  let tabbed = false;
+  // Space and Enter press the button in focus, unless that is only left over from a click or a number key.
+  const leftOver = new Set<Element | null>();
+  const wantsFocusedButton = () =>
+    document.activeElement?.matches(LIVE_BUTTON) && !leftOver.has(document.activeElement);
   const listening = new AbortController();
   const options = { capture: true, signal: listening.signal };
 
   function onKeyDown(event: KeyboardEvent) {
-    if (event.key === 'Tab') tabbed = true;
+    if (event.key === 'Tab') leftOver.clear();
     const shortcut = shortcutFor(event);
     if (!shortcut || event.repeat || event.ctrlKey || event.metaKey || event.altKey) return;
-    // Space and Enter belong to a button that the learner has tabbed to.
-    if (shortcut.kind === 'continue' && tabbed && document.activeElement?.matches(LIVE_BUTTON)) return;
+    if (shortcut.kind === 'continue' && wantsFocusedButton()) return;
     if (!handle(shortcut)) return;
-    if (shortcut.kind === 'pick') tabbed = false;
+    if (shortcut.kind === 'pick') leftOver.add(document.activeElement);
     event.preventDefault();
     event.stopPropagation();
   }
 
   window.addEventListener('keydown', onKeyDown, options);
-  window.addEventListener('pointerdown', () => (tabbed = false), options);
+  window.addEventListener('pointerup', () => leftOver.add(document.activeElement), options);
   return () => listening.abort();
 }

@@ -24,7 +24,7 @@ export const CardFace = memo(function CardFace({ card, verb, progress, room }: P
   const { question, outcome, revealed } = card;
   const selfRated = question.format === 'meaning';
   const showsAnswer = outcome === 'wrong' || (selfRated && revealed);
-  const roomy = room === 'roomy';
+  const roomy = room.teachingAndPrompt;
   const showsPrompt = !showsAnswer || selfRated || roomy;
   const misses = outcome ? missesOn(card, verb) : [];
   const missedForms = question.format === 'formMatch' ? misses.map(({ step }) => step.asks).join() : '';
@@ -34,7 +34,7 @@ export const CardFace = memo(function CardFace({ card, verb, progress, room }: P
   return (
     <ScrollView
       // Reachable by keyboard only when it may have something to scroll.
-      tabIndex={showsAnswer || room === 'tight' ? 0 : undefined}
+      tabIndex={showsAnswer || !room.teachingAndOptions ? 0 : undefined}
       style={tw`flex-1 rounded-3xl bg-card border ${border}`}
       contentContainerStyle={tw`grow px-2 pt-2`}
     >
@@ -44,7 +44,7 @@ export const CardFace = memo(function CardFace({ card, verb, progress, room }: P
       </View>
       <View style={tw`grow justify-center`}>
         <Activity mode={showsPrompt ? 'visible' : 'hidden'}>
-          <Prompt verb={verb} question={question} size={room === 'tight' ? 'large' : 'prompt'} />
+          <Prompt verb={verb} question={question} size={room.fullSizePrompt ? 'prompt' : 'large'} />
         </Activity>
         {/* Built while the learner thinks, so that a wrong pick only has to uncover it. */}
         <Activity mode={showsAnswer ? 'visible' : 'hidden'}>

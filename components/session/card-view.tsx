@@ -38,7 +38,7 @@ export function CardView({ session }: { session: Session }) {
       {card.question.format === 'meaning' ? (
         <SelfRating card={card} enabled={takesAnswer} />
       ) : (
-        <Options card={card} verb={verb} enabled={takesAnswer} tight={room === 'tight'} />
+        <Options card={card} verb={verb} enabled={takesAnswer} tight={!room.teachingAndOptions} />
       )}
     </View>
   );

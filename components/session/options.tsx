@@ -20,6 +20,7 @@ interface Props {
   card: Card;
   verb: Verb;
   enabled: boolean;
+  /** After a wrong pick, the two options that played no part give way to the teaching. */
   tight: boolean;
 }
 

@@ -147,6 +147,16 @@ test('a whole session works by keyboard', async ({ page }) => {
   await expect(shown(page, 'answer')).toBeVisible();
 });
 
+test('Space continues after a click on the star, and leaves the star on', async ({ page }) => {
+  await tap(page, 'start');
+  const verb = await answer(page, 'wrong');
+  await tap(page, 'star');
+  await page.keyboard.press('Space');
+  await expect(shown(page, 'instruction')).toBeVisible();
+  await openApp(page, `verb?id=${verb.id}`);
+  await expect(shown(page, 'star')).toHaveAccessibleName('Unstar');
+});
+
 test.describe('on a Bengali device', () => {
   test.use({ locale: 'bn-BD' });
 
