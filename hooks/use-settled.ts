@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
+import { useTimer } from './use-timer';
 
 /** Just over Android's double-tap timeout, and less than anyone needs to read four options. */
 const SETTLE_MS = 350;
@@ -9,9 +10,7 @@ const SETTLE_MS = 350;
  */
 export function useSettled(view: unknown = true): boolean {
   const [settledView, setSettledView] = useState<unknown>();
-  useEffect(() => {
-    const timer = setTimeout(() => setSettledView(view), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [view]);
+  const settle = useCallback(() => setSettledView(view), [view]);
+  useTimer(settle, SETTLE_MS);
   return settledView === view;
 }

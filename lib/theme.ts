@@ -9,9 +9,13 @@ export interface Theme {
   arabicSizes: ArabicSizes;
 }
 
+/** Slow to make, and the same at every font size. */
+const stylers: Partial<Record<keyof typeof PALETTES, Styler>> = {};
+
 export function createTheme(scheme: keyof typeof PALETTES, fontSize: keyof typeof ARABIC_SIZES): Theme {
   const colors = PALETTES[scheme];
-  return { tw: createStyler(colors), colors, arabicSizes: ARABIC_SIZES[fontSize] };
+  const tw = (stylers[scheme] ??= createStyler(colors));
+  return { tw, colors, arabicSizes: ARABIC_SIZES[fontSize] };
 }
 
 export const ThemeContext = createContext<Theme | null>(null);
